@@ -1,0 +1,5 @@
+import type { DocumentServices } from '@/services/documents/documentServices';
+
+export function createBrowserDocumentServices(): DocumentServices {
+  return {};
+}

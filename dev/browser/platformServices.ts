@@ -1,0 +1,1 @@
+export { createDevicePlatformServices as createBrowserPlatformServices } from '@/services/platform/platformServices';

@@ -1,0 +1,5 @@
+import type { StorageServices } from '@/services/storage/storageServices';
+
+export function createBrowserStorageServices(): StorageServices {
+  return {};
+}

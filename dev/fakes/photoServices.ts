@@ -1,0 +1,7 @@
+import type { PhotoServices } from '@/services/photos/photoServices';
+
+export type FakePhotoServices = PhotoServices;
+
+export function createFakePhotoServices(): FakePhotoServices {
+  return {};
+}

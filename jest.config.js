@@ -1,0 +1,45 @@
+// Results must not depend on the host's time zone; the app always passes one explicitly.
+process.env.TZ = 'Pacific/Auckland';
+
+const UNTRANSPILED_PACKAGES = [
+  '(@|jest-)?react-native',
+  '@?expo',
+  '@shopify/flash-list',
+  'd3-',
+  'fast-check',
+  'internmap',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/mobile', '<rootDir>/dev'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', '**/services/**/*.test.ts'],
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/mobile/src/testing/setupNativeModules.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts', '!**/services/**'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,5 @@
+export type DocumentServices = { readonly document?: never };
+
+export function createDeviceDocumentServices(): DocumentServices {
+  return {};
+}

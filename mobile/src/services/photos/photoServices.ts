@@ -1,0 +1,5 @@
+export type PhotoServices = { readonly photo?: never };
+
+export function createDevicePhotoServices(): PhotoServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SecurityServices = { readonly security?: never };
+
+export function createDeviceSecurityServices(): SecurityServices {
+  return {};
+}

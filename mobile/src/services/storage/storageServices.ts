@@ -1,0 +1,5 @@
+export type StorageServices = { readonly storage?: never };
+
+export function createDeviceStorageServices(): StorageServices {
+  return {};
+}
