@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { combineDateAndTime, toLocalDate, toLocalTime, toTimestampRange } from '../timeZones';
 
 const TIME_ZONES = [
