@@ -1,7 +1,20 @@
 import type { StorageServices } from '@/services/storage/storageServices';
+import { createFakeDatabaseFiles, type FakeDatabaseFiles } from './databaseFiles';
+import { createFakeNetwork, type FakeNetwork } from './network';
+import { fakeRandom } from './random';
+import { createFakeSecureStore, type FakeSecureStore } from './secureStore';
 
-export type FakeStorageServices = StorageServices;
+export interface FakeStorageServices extends StorageServices {
+  databaseFiles: FakeDatabaseFiles;
+  network: FakeNetwork;
+  secureStore: FakeSecureStore;
+}
 
 export function createFakeStorageServices(): FakeStorageServices {
-  return {};
+  return {
+    databaseFiles: createFakeDatabaseFiles(),
+    network: createFakeNetwork(),
+    random: fakeRandom,
+    secureStore: createFakeSecureStore(),
+  };
 }
