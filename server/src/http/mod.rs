@@ -1,0 +1,40 @@
+//! The router, its middleware and the extractors that all resources share.
+
+mod client_address;
+mod concurrency_limit;
+mod extract;
+mod health;
+mod middleware;
+mod openapi;
+
+use axum::Router;
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+
+pub(crate) use self::client_address::get_client_network;
+pub(crate) use self::concurrency_limit::ConcurrencyLimit;
+pub(crate) use self::extract::{Json, Path, Query};
+use crate::error::{ApiError, ProblemCode};
+use crate::state::AppState;
+use crate::{accounts, events, groups, photos, sync};
+
+pub fn create_router(state: AppState) -> Router {
+    let router = Router::from(create_routes())
+        .fallback(async || ApiError::from(ProblemCode::NotFound))
+        .method_not_allowed_fallback(async || ApiError::from(ProblemCode::MethodNotAllowed));
+    middleware::add_middleware(router.with_state(state))
+}
+
+pub fn create_openapi() -> utoipa::openapi::OpenApi {
+    openapi::complete_document(create_routes().into_openapi())
+}
+
+fn create_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(openapi::ApiDocument::openapi())
+        .merge(health::create_routes())
+        .merge(accounts::create_routes())
+        .merge(sync::create_routes())
+        .merge(photos::create_routes())
+        .merge(groups::create_routes())
+        .merge(events::create_routes())
+}

@@ -1,0 +1,20 @@
+//! The Etappe server: accounts, diary sync, cloud photos and groups.
+
+pub mod accounts;
+pub mod config;
+pub mod database;
+pub mod encryption;
+mod error;
+mod events;
+mod groups;
+pub mod http;
+pub mod jobs;
+pub mod mail;
+pub mod object_store;
+mod photos;
+mod rate_limit;
+pub mod server;
+pub mod state;
+pub mod sync;
+mod timestamp;
+mod validation;
