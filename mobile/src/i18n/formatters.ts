@@ -49,7 +49,7 @@ function getSign(value: number): string {
 
 export function createFormatters(settings: FormatSettings): Formatters {
   const { language, regionCode, timeZone, decimalSeparator, uses24HourClock } = settings;
-  const locale = regionCode === null ? language : `${language}-${regionCode}`;
+  const locale = regionCode ? `${language}-${regionCode}` : language;
   const formats = new Map<string, Intl.DateTimeFormat>();
 
   // Values are already local, so they are formatted as UTC.

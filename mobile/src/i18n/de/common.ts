@@ -1,3 +1,82 @@
 import type { Catalog } from '../en';
 
-export const commonCatalog: Catalog['common'] = {};
+export const commonCatalog: Catalog['common'] = {
+  appName: 'Etappe',
+  disclaimer: 'Etappe ist kein Medizinprodukt, stellt keine Diagnosen und ersetzt keinen ärztlichen Rat.',
+  add: 'Hinzufügen',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  undo: 'Rückgängig',
+  openSystemSettings: 'Systemeinstellungen öffnen',
+  increase: 'Erhöhen: {{label}}',
+  decrease: 'Verringern: {{label}}',
+  loading: 'Wird geladen',
+  deleted: 'Gelöscht',
+  saveFailed:
+    'Das Speichern hat nicht geklappt. Prüfe den freien Speicher deines Handys und versuch es noch einmal.',
+  checkFields: 'Bitte prüfe die markierten Felder.',
+  lengthCounter: '{{length}} von {{maxLength}} Zeichen',
+  note: 'Notiz',
+  addNote: 'Notiz hinzufügen',
+  when: 'Zeitpunkt',
+  date: 'Datum',
+  time: 'Uhrzeit',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  noEntries: 'Noch keine Einträge',
+  relativeDay: {
+    today: 'heute',
+    past_one: 'gestern',
+    past_other: 'vor {{count}} Tagen',
+    future_one: 'morgen',
+    future_other: 'in {{count}} Tagen',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  loadError: {
+    title: 'Das ließ sich nicht laden',
+    message: 'Deine Einträge sind noch da. Bitte versuch es noch einmal.',
+  },
+  renderError: {
+    title: 'Da ist etwas schiefgegangen',
+    message:
+      'Deine gespeicherten Einträge sind noch auf diesem Handy. Versuch es noch einmal oder starte die App neu.',
+  },
+  entryMissing: {
+    title: 'Diesen Eintrag gibt es nicht mehr',
+    message: 'Vielleicht wurde er auf einem anderen Handy gelöscht.',
+  },
+  notFound: {
+    title: 'Diese Seite gibt es nicht',
+    message: 'Der Link ist vielleicht veraltet.',
+    action: 'Zur Startseite',
+  },
+  tabs: {
+    label: 'Hauptnavigation',
+    index: 'Heute',
+    diary: 'Tagebuch',
+    practice: 'Praxis',
+    group: 'Gruppe',
+    unread: '{{tab}}, neue Beiträge',
+  },
+  diarySections: { weight: 'Gewicht', injections: 'Injektionen', checkIns: 'Befinden', photos: 'Fotos' },
+  newEntry: {
+    title: 'Neuer Eintrag',
+    weight: { name: 'Gewicht', action: 'Gewicht eintragen' },
+    injection: { name: 'Injektion', action: 'Injektion eintragen' },
+    checkIn: { name: 'Check-in', action: 'Check-in machen' },
+    photo: { name: 'Foto', action: 'Foto hinzufügen' },
+    question: { name: 'Frage', action: 'Frage notieren' },
+  },
+};

@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+import { ModalOverlay } from './ModalOverlay';
+
+export interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: LucideIcon;
+  destructive?: boolean;
+}
+
+interface Props extends ConfirmOptions {
+  onClose: (isConfirmed: boolean) => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  icon,
+  destructive,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ModalOverlay label={title} justify="center" onDismiss={() => onClose(false)}>
+      <Card style={styles.dialog}>
+        <ScrollView testID="dialog" bounces={false} contentContainerStyle={styles.content}>
+          <Column gap="sm" align="center">
+            {icon && <IconTile icon={icon} accent={destructive ? 'error' : 'primary'} size={52} />}
+            <AppText role="heading" variant="cardTitle" align="center">
+              {title}
+            </AppText>
+            <AppText color="secondaryText" align="center">
+              {message}
+            </AppText>
+          </Column>
+          <Column gap="xs">
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'destructive' : 'primary'}
+              onPress={() => onClose(true)}
+            />
+            <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={() => onClose(false)} />
+          </Column>
+        </ScrollView>
+      </Card>
+    </ModalOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { width: '86%', maxWidth: 380, maxHeight: '80%', alignSelf: 'center', padding: 0 },
+  content: { gap: 20, padding: spacing.xl, paddingBottom: spacing.md },
+});

@@ -1,0 +1,39 @@
+import { createContext, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useRequiredContext } from '../useRequiredContext';
+import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+
+/** Resolves to false when the dialog is cancelled or dismissed. */
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+interface ConfirmRequest {
+  options: ConfirmOptions;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+
+  function confirm(options: ConfirmOptions): Promise<boolean> {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ options, resolve }));
+  }
+
+  function closeDialog(isConfirmed: boolean): void {
+    request?.resolve(isConfirmed);
+    setRequest(null);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && <ConfirmDialog {...request.options} onClose={closeDialog} />}
+    </ConfirmContext>
+  );
+}
+
+export function useConfirm(): Confirm {
+  return useRequiredContext(ConfirmContext, 'ConfirmContext');
+}

@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Accent } from '../theme';
+import { spacing } from '../tokens';
+import { AppText } from './AppText';
+import { Illustration } from './Illustration';
+import { Column } from './Layout';
+
+interface Props {
+  title: string;
+  message: string;
+  icon?: LucideIcon;
+  accent?: Accent;
+  /** A drawing of the feature's own, instead of `icon`. */
+  illustration?: ReactNode;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ title, message, icon, accent, illustration, children }: Props): ReactNode {
+  return (
+    <Column align="center" justify="center" gap="lg" style={styles.container}>
+      {icon ? <Illustration icon={icon} accent={accent} /> : illustration}
+      <Column gap="sm" style={styles.content}>
+        <AppText role="heading" variant="cardTitle" align="center">
+          {title}
+        </AppText>
+        <AppText color="secondaryText" align="center">
+          {message}
+        </AppText>
+      </Column>
+      {children !== undefined && (
+        <Column gap="sm" style={styles.content}>
+          {children}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  content: { maxWidth: '100%' },
+});

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../theme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** The background and header of a screen whose content scrolls itself, such as a virtualised list. */
+export function Screen({ children, ...headerProps }: ScreenHeaderProps & { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScreenHeader {...headerProps} />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

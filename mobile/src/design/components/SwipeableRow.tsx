@@ -1,0 +1,68 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createStylesHook, useTheme } from '../theme';
+import { spacing } from '../tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** A swipe to the left reveals Delete. Screen readers get Delete as an action of the row. */
+export function SwipeableRow({ label, onPress, onDelete, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={(_progress, _translation, swipeable) => (
+        <Touchable
+          aria-hidden
+          tabIndex={-1}
+          label={t('delete')}
+          onPress={() => {
+            swipeable.close();
+            onDelete();
+          }}
+          style={styles.deleteAction}
+        >
+          <Trash size={20} color={colors.error} />
+          <AppText variant="small" color="error">
+            {t('delete')}
+          </AppText>
+        </Touchable>
+      )}
+    >
+      <View style={styles.background}>
+        <Touchable
+          label={label}
+          onPress={onPress}
+          accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+          onAccessibilityAction={() => onDelete()}
+          style={styles.row}
+        >
+          {children}
+        </Touchable>
+      </View>
+    </Swipeable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  background: { backgroundColor: colors.surface },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  deleteAction: {
+    minWidth: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.errorTint,
+  },
+}));

@@ -1,0 +1,96 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import { createStylesHook, useTheme } from '../theme';
+import { CONTROL_HEIGHT, fonts, radii, spacing, textStyles } from '../tokens';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Column, Row } from './Layout';
+import { LengthCounter } from './LengthCounter';
+
+export interface TextFieldProps extends ComponentProps<typeof TextInput> {
+  label: string;
+  value: string;
+  hint?: string;
+  error?: string;
+  /** Shows a counter. Longer text is kept, so that validation can refuse it. */
+  maxLength?: number;
+  /** A unit or a button at the end of the field. */
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  maxLength,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap="xs">
+      <AppText aria-hidden variant="captionStrong" color="secondaryText">
+        {label}
+      </AppText>
+      <Row
+        style={[styles.frame, isFocused && styles.focusedFrame, error !== undefined && styles.invalidFrame]}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={hint}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.secondaryText}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          {...inputProps}
+        />
+        {trailing}
+      </Row>
+      <FieldError message={error} />
+      {hint !== undefined && error === undefined && (
+        <AppText variant="caption" color="secondaryText">
+          {hint}
+        </AppText>
+      )}
+      {maxLength !== undefined && <LengthCounter text={inputProps.value} maxLength={maxLength} />}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    paddingRight: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focusedFrame: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.primaryTint}` },
+  invalidFrame: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: fonts.regular,
+    fontSize: textStyles.body.fontSize,
+    color: colors.text,
+  },
+  multilineInput: { minHeight: 104, maxHeight: 220, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useTheme } from '../theme';
+import { CONTROL_HEIGHT, durationsMs, spacing } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface ToastOptions {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+// Clears the tab bar with its raised button, and a form's Save.
+const BOTTOM_OFFSET = 84;
+
+export function Toast({ message, action, onClose }: ToastOptions & { onClose: () => void }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  const content = (
+    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(durationsMs.medium)}
+        style={[styles.toast, { backgroundColor: colors.text }]}
+      >
+        <AppText variant="label" color="background" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="label" color="background" style={styles.actionText}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+  // On iOS a modal screen covers the root view.
+  if (Platform.OS !== 'ios') return content;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{content}</FullWindowOverlay>;
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  toast: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 18,
+    boxShadow: '0 8px 24px rgba(11, 18, 32, 0.25)',
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  actionText: { textDecorationLine: 'underline' },
+});

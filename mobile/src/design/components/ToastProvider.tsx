@@ -1,0 +1,34 @@
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { useRequiredContext } from '../useRequiredContext';
+import { Toast, type ToastOptions } from './Toast';
+
+type ShowToast = (options: ToastOptions) => void;
+
+const TOAST_DURATION_MS = 3000;
+const ACTION_TOAST_DURATION_MS = 7000;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast {...toast} onClose={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
