@@ -1,10 +1,10 @@
 import { createFakeApiServices, type FakeApiServices } from './apiServices';
-import { createFakeClock, type FakeClock } from './clock';
+import { createFakeClock } from './clock';
 import { createFakeDocumentServices, type FakeDocumentServices } from './documentServices';
 import { createFakePhotoServices, type FakePhotoServices } from './photoServices';
 import { createFakePlatformServices, type FakePlatformServices } from './platformServices';
 import { createFakeSecurityServices, type FakeSecurityServices } from './securityServices';
-import { createFakeServer, type FakeServer } from './server/fakeServer';
+import { createFakeServer } from './server/fakeServer';
 import { createFakeStorageServices, type FakeStorageServices } from './storageServices';
 
 export type FakeServices = FakeApiServices &
