@@ -9,9 +9,9 @@ const TIME_ZONES = [
   'America/Santiago',
 ];
 
-test('agrees with Intl on the local date and time of any instant', () => {
+test('agrees with Intl on the local date and time of any instant', async () => {
   const instants = fc.date({ min: new Date('2000-01-01'), max: new Date('2037-01-01'), noInvalidDate: true });
-  fc.assert(
+  await fc.assert(
     fc.property(instants, fc.constantFrom(...TIME_ZONES), (instant, timeZone) => {
       const timestamp = instant.toISOString();
 

@@ -1,3 +1,52 @@
 import type { Catalog } from '../en';
 
-export const checkInsCatalog: Catalog['checkIns'] = {};
+export const checkInsCatalog: Catalog['checkIns'] = {
+  title: 'Check-in · {{day}}',
+  saved: 'Check-in gespeichert',
+  deleteTitle: 'Diesen Check-in löschen?',
+  mood: 'Stimmung',
+  energy: 'Energie',
+  moodLevels: { 1: 'Sehr gedrückt', 2: 'Gedrückt', 3: 'Geht so', 4: 'Gut', 5: 'Sehr gut' },
+  energyLevels: { 1: 'Sehr wenig', 2: 'Wenig', 3: 'Mittel', 4: 'Viel', 5: 'Sehr viel' },
+  level: '{{scale}} {{level}} von 5',
+  symptomsTitle: 'Beschwerden',
+  symptoms: {
+    nausea: 'Übelkeit',
+    vomiting: 'Erbrechen',
+    diarrhoea: 'Durchfall',
+    constipation: 'Verstopfung',
+    heartburn: 'Sodbrennen',
+    fatigue: 'Müdigkeit',
+    headache: 'Kopfschmerzen',
+    reduced_appetite: 'Weniger Appetit',
+    abdominal_pain: 'Bauchschmerzen',
+    injection_site_reaction: 'Reaktion an der Einstichstelle',
+    other: 'Andere',
+  },
+  severities: { mild: 'Leicht', moderate: 'Mittel', severe: 'Stark' },
+  severityOf: 'Stärke: {{symptom}}',
+  noSymptoms: 'Keine Beschwerden notiert',
+  noCheckIn: 'Kein Check-in',
+  addForDay: 'Check-in für diesen Tag',
+  editForDay: 'Check-in bearbeiten',
+  injectionDay: 'Tag der Injektion',
+  daysAfterInjection_one: '{{count}} Tag nach der Injektion',
+  daysAfterInjection_other: '{{count}} Tage nach der Injektion',
+  calendar: { previousMonth: 'Voriger Monat', nextMonth: 'Nächster Monat', injection: 'Injektion' },
+  levelChart: {
+    title: 'Stimmung und Energie',
+    notEnoughData: 'Der Verlauf erscheint, sobald der Monat zwei Check-ins hat.',
+    summary: '{{scale}} in {{checkInCount}} Check-ins: zwischen {{min}} und {{max}} von 5',
+  },
+  grid: {
+    title: 'Beschwerden nach der Injektion',
+    range: '{{startDate}} – {{endDate}}',
+    columns: 'Tage nach der Injektion',
+    legend:
+      'Tage mit der Beschwerde von allen Tagen mit Check-in. Tag 0 ist der Tag der Injektion. Tage ohne Check-in zählen nicht mit.',
+    cell: '{{symptom}}, Tag {{dayOffset}}: an {{dayCount}} von {{checkInCount}} Tagen mit Check-in',
+    notEnoughData:
+      'Die Übersicht erscheint, sobald du {{count}} Check-ins an Tagen nach einer Injektion hast.',
+    noSymptoms: 'In diesen Check-ins hast du keine Beschwerden notiert.',
+  },
+};

@@ -1,1 +1,37 @@
-export const weightCatalog = {};
+export const weightCatalog = {
+  weight: 'Weight',
+  newTitle: 'Log weight',
+  editTitle: 'Edit weight',
+  saved: 'Weight saved',
+  startWeight: 'Start weight (optional)',
+  startWeightHint: 'Without it, Etappe counts from your first entry.',
+  unit: 'Weight unit',
+  units: { kg: 'Kilograms (kg)', lb: 'Pounds (lb)' },
+  ruler: 'Weight ruler',
+  rulerHint: 'Drag, or tap the number',
+  changeSince: '{{change}} since {{date}}',
+  changeSinceLastEntry: '{{change}} since the last entry',
+  since: 'since {{date}}',
+  sinceStart: 'since the start',
+  empty: {
+    message: 'Log your weight whenever it suits you. From the second entry on you will see a chart here.',
+    action: 'Log first weight',
+    import: 'Import from a file',
+  },
+  typingCheck: {
+    title: 'Is {{weight}} correct?',
+    message: 'Your previous entry was {{previousWeight}}. We only ask in case of a typing mistake.',
+    confirm: 'Yes, save',
+    cancel: 'Correct it',
+  },
+  deleteTitle: 'Delete this weight?',
+  chart: {
+    period: 'Period',
+    periods: { '4W': '4W', '3M': '3M', '6M': '6M', '1Y': '1Y', all: 'All' },
+    notEnoughData: 'Not enough data for a chart',
+    notEnoughDataHint: 'A chart needs two entries in this period.',
+    summary:
+      'Weight chart with {{entryCount}} entries, from {{firstWeight}} on {{firstDate}} to {{lastWeight}} on {{lastDate}}',
+    legend: 'Dots: entries · Line: moving average',
+  },
+};
