@@ -19,12 +19,13 @@ export function createFakeServices(
   clock = createFakeClock(),
   server = createFakeServer(clock),
 ): FakeServices {
+  const storageServices = createFakeStorageServices();
   return {
-    ...createFakeApiServices(server),
+    ...createFakeApiServices(server, storageServices.network.isOnline),
     ...createFakeDocumentServices(),
     ...createFakePhotoServices(),
     ...createFakePlatformServices(clock),
     ...createFakeSecurityServices(),
-    ...createFakeStorageServices(),
+    ...storageServices,
   };
 }

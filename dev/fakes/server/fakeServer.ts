@@ -1,7 +1,86 @@
+import type { ApiTypes } from '@/api/apiTypes';
+import type { SyncRecord } from '@/api/syncApi';
+import type { Timestamp } from '@/domain/dates';
 import type { Clock } from '@/services/platform/clock';
+import { fakeRandom } from '../random';
 
-export type FakeServer = { clock: Clock };
+export interface FakeMail {
+  to: string;
+  /** Null for a notice. */
+  code: string | null;
+}
+
+export interface FakeUser extends Omit<ApiTypes['Account'], 'hasPassword'> {
+  password: string | null;
+  passkeys: (ApiTypes['PasskeySummary'] & { credential: unknown })[];
+  /** By `getRecordKey`, in the order of receipt. */
+  records: Map<string, { record: SyncRecord; sequenceNumber: number }>;
+  lastSequenceNumber: number;
+}
+
+export interface FakeAuthSession extends Omit<ApiTypes['AuthSession'], 'isCurrent'> {
+  userId: string;
+  lastUsedRefreshToken: string | null;
+}
+
+export type PendingAction =
+  | { purpose: 'signUp'; request: ApiTypes['SignUpRequest'] }
+  | { purpose: 'passwordReset' }
+  | { purpose: 'emailChange' };
+
+export interface FakeVerification extends FakeMail {
+  action: PendingAction;
+  failedAttemptCount: number;
+  createdAt: Timestamp;
+}
+
+/** The state of the in-memory server. The contract tests keep its behaviour equal to the real one's. */
+export interface FakeServer {
+  clock: Clock;
+  createUserId: (email: string) => string;
+  syncEpoch: string;
+  users: Map<string, FakeUser>;
+  sessions: Map<string, FakeAuthSession>;
+  accessTokens: Map<string, { userId: string; sessionId: string; createdAt: Timestamp }>;
+  refreshTokens: Map<string, { sessionId: string; predecessor: string | null }>;
+  verifications: Map<string, FakeVerification>;
+  failedSignInCounts: Map<string, number>;
+  /** By key. `bytes` is null until the upload completes. */
+  photoObjects: Map<string, { userId: string; photoId: string; bytes: Uint8Array | null }>;
+  photoQuotaBytes: number;
+  /** Oldest first. */
+  sentMails: FakeMail[];
+  mailListeners: Set<(mail: FakeMail) => void>;
+  /** Called after a request of `session` has changed its user's diary. */
+  diaryListeners: Set<(session: FakeAuthSession) => void>;
+  /** Called before a user is removed. */
+  deletionListeners: Set<(user: FakeUser) => void>;
+}
 
 export function createFakeServer(clock: Clock): FakeServer {
-  return { clock };
+  return {
+    clock,
+    createUserId: fakeRandom.createId,
+    syncEpoch: fakeRandom.createId(),
+    users: new Map(),
+    sessions: new Map(),
+    accessTokens: new Map(),
+    refreshTokens: new Map(),
+    verifications: new Map(),
+    failedSignInCounts: new Map(),
+    photoObjects: new Map(),
+    photoQuotaBytes: 1024 ** 3,
+    sentMails: [],
+    mailListeners: new Set(),
+    diaryListeners: new Set(),
+    deletionListeners: new Set(),
+  };
+}
+
+export function findUserByEmail(server: FakeServer, email: string): FakeUser | undefined {
+  return [...server.users.values()].find((user) => user.email === email);
+}
+
+export function calculateAgeMs(server: FakeServer, timestamp: Timestamp): number {
+  return Date.parse(server.clock.now()) - Date.parse(timestamp);
 }

@@ -1,5 +1,32 @@
-export type ApiServices = { apiUrl: string };
+import { createHttpAccountApi, type AccountApi } from './accountApi';
+import { createHttpAuthApi, type AuthApi } from './authApi';
+import type { Authorize } from './authorizer';
+import { createAuthorizedRequestSender, createRequestSender } from './httpClient';
+import { createHttpPhotoApi, type PhotoApi } from './photoApi';
+import { createHttpSyncApi, type SyncApi } from './syncApi';
+
+/** The APIs of one auth session. */
+export interface AuthorizedApis {
+  accountApi: AccountApi;
+  photoApi: PhotoApi;
+  syncApi: SyncApi;
+}
+
+export interface ApiServices {
+  authApi: AuthApi;
+  createAuthorizedApis: (authorize: Authorize) => AuthorizedApis;
+}
 
 export function createHttpApiServices(apiUrl: string): ApiServices {
-  return { apiUrl };
+  return {
+    authApi: createHttpAuthApi(createRequestSender(apiUrl)),
+    createAuthorizedApis(authorize) {
+      const send = createAuthorizedRequestSender(apiUrl, authorize);
+      return {
+        accountApi: createHttpAccountApi(send),
+        photoApi: createHttpPhotoApi(send),
+        syncApi: createHttpSyncApi(send),
+      };
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import type { Timestamp } from '@/domain/dates';
+import { toTimestamp, type Timestamp } from '@/domain/dates';
 import type { EntityName } from '@/domain/entityNames';
 import { isInList, upsertRows } from './bulkStatements';
 import type { Database } from './database';
@@ -15,6 +15,11 @@ export interface RecordVersion {
   /** The entity's fields, or null for a tombstone. */
   data: object | null;
   isMovedToDevice?: boolean;
+}
+
+/** An edit is newer than the version that it replaces, even when this phone's clock is behind. */
+export function calculateUpdateTime(now: Timestamp, previousTime: Timestamp | undefined): Timestamp {
+  return previousTime === undefined || previousTime < now ? now : toTimestamp(Date.parse(previousTime) + 1);
 }
 
 /** Returns the `updatedAt` of each row or tombstone among `ids`. */
@@ -95,6 +100,12 @@ export async function queueVersions(
   await upsertRows(
     transaction,
     pendingChanges,
-    versions.map(({ id, updatedAt, data }) => ({ entity, rowId: id, updatedAt, payload: data })),
+    versions.map(({ id, updatedAt, data, isMovedToDevice = false }) => ({
+      entity,
+      rowId: id,
+      updatedAt,
+      payload: data,
+      isMovedToDevice,
+    })),
   );
 }

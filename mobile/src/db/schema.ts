@@ -115,6 +115,11 @@ export const photos = sqliteTable(
   (table) => [index('photos_by_time').on(table.takenAt, table.id)],
 );
 
+/** A file stays here from the removal of its photo's row until it is deleted, so a crash leaves none behind. */
+export const obsoletePhotoFiles = sqliteTable('obsolete_photo_files', {
+  fileName: text('file_name').primaryKey(),
+});
+
 export const tombstones = sqliteTable(
   'tombstones',
   {
@@ -137,6 +142,7 @@ export const pendingChanges = sqliteTable(
     updatedAt: text('updated_at').notNull(),
     /** The entity's fields, or null for a deletion. */
     payload: text('payload', { mode: 'json' }).$type<object>(),
+    isMovedToDevice: integer('is_moved_to_device', { mode: 'boolean' }).notNull(),
     attempts: integer('attempts').notNull().default(0),
     /** Set when the server refused the change. It is not sent again. */
     rejectionCode: text('rejection_code'),

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import { toTimestamp, type Timestamp } from '@/domain/dates';
+import type { Timestamp } from '@/domain/dates';
 import { ENTITY_SCHEMAS, type EntityName, type EntityRecord } from '@/domain/entityNames';
 import type { Database } from './database';
 import {
+  calculateUpdateTime,
   getIds,
   queueVersions,
   readDeviceOnlyIds,
@@ -11,11 +12,6 @@ import {
   storeVersions,
   type RecordVersion,
 } from './recordVersions';
-
-/** An edit is newer than the version that it replaces, even when this phone's clock is behind. */
-function calculateUpdateTime(now: Timestamp, previousTime: Timestamp | undefined): Timestamp {
-  return previousTime === undefined || previousTime < now ? now : toTimestamp(Date.parse(previousTime) + 1);
-}
 
 /** The only path of a local write: the records and their pending changes commit together. */
 async function writeRecords(

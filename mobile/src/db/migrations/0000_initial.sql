@@ -45,12 +45,17 @@ CREATE TABLE `medications` (
 	`archived` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `obsolete_photo_files` (
+	`file_name` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `pending_changes` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`entity` text NOT NULL,
 	`row_id` text NOT NULL,
 	`updated_at` text NOT NULL,
 	`payload` text,
+	`is_moved_to_device` integer NOT NULL,
 	`attempts` integer DEFAULT 0 NOT NULL,
 	`rejection_code` text
 );

@@ -1,0 +1,43 @@
+import { queueAllRecords } from '@/db/repositories/pendingChanges';
+import { readSyncState, updateSyncState } from '@/db/repositories/syncState';
+import { storeRemoteRecords } from './storeRemoteRecords';
+import type { SyncContext } from './syncContext';
+
+export interface PullProgress {
+  receivedCount: number;
+  totalCount: number;
+}
+
+/** Stores pages until the cursor has reached the server's latest record. */
+export async function pullRecords(
+  context: SyncContext,
+  onProgress: (progress: PullProgress) => void,
+): Promise<void> {
+  const { apis, clock, database, onChange } = context;
+  let receivedCount = 0;
+
+  for (;;) {
+    const { cursor, epoch } = await readSyncState(database);
+    const page = await apis.syncApi.pullRecords(cursor);
+
+    // The server was restored from a backup: it may lack records, and the cursor may be past its own.
+    if (epoch !== null && epoch !== page.syncEpoch) {
+      await database.transaction(async (transaction) => {
+        await queueAllRecords(transaction);
+        await updateSyncState(transaction, { cursor: null, epoch: page.syncEpoch });
+      });
+      continue;
+    }
+
+    const changedEntities = await database.transaction(async (transaction) => {
+      const completion = page.hasMore ? {} : { lastSyncedAt: clock.now() };
+      await updateSyncState(transaction, { cursor: page.nextCursor, epoch: page.syncEpoch, ...completion });
+      return storeRemoteRecords(context, transaction, page.records);
+    });
+    onChange(changedEntities);
+    if (!page.hasMore) return;
+
+    receivedCount += page.records.length;
+    onProgress({ receivedCount, totalCount: receivedCount + page.remainingCount });
+  }
+}
