@@ -1,7 +1,15 @@
+import { range } from 'd3-array';
+
 /** Receives a fraction from 0 to 1. Work continues when its promise resolves, so it can let the UI render. */
 export type ProgressListener = (fraction: number) => Promise<void> | void;
 
 const BATCH_SIZE = 250;
+
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return range(0, items.length, chunkSize).map((startIndex) =>
+    items.slice(startIndex, startIndex + chunkSize),
+  );
+}
 
 /** Calls `processBatch` for consecutive slices of `items`, and `onProgress` after each. */
 export async function processInBatches<Item>(
@@ -9,10 +17,10 @@ export async function processInBatches<Item>(
   processBatch: (batch: Item[]) => unknown,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+  const batches = splitIntoChunks(items, BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
     await processBatch(batch);
-    await onProgress?.((startIndex + batch.length) / items.length);
+    await onProgress?.((index + 1) / batches.length);
   }
 }
 

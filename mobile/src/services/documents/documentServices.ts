@@ -1,5 +1,9 @@
-export type DocumentServices = { readonly document?: never };
+import { deviceDocuments, type Documents } from './documents';
+
+export interface DocumentServices {
+  documents: Documents;
+}
 
 export function createDeviceDocumentServices(): DocumentServices {
-  return {};
+  return { documents: deviceDocuments };
 }

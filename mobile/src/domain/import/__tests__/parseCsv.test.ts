@@ -200,17 +200,13 @@ test('arbitrary text gives valid entries or a typed result', async () => {
     ),
   );
   const header = fc.constantFrom('', 'sep=', 'Date;kg;Note\n', 'Date;Time;Weight;Shot\n');
-  const property = fc.property(
-    header,
-    fc.array(fc.array(cell, { maxLength: 4 })),
-    async (prefix, rows) => {
-      const result = await parseText(prefix + rows.map((row) => row.join(';')).join('\n'));
+  const property = fc.property(header, fc.array(fc.array(cell, { maxLength: 4 })), async (prefix, rows) => {
+    const result = await parseText(prefix + rows.map((row) => row.join(';')).join('\n'));
 
-      expect(v.is(v.array(weightEntrySchema), result.status === 'parsed' ? result.content.weights : [])).toBe(
-        true,
-      );
-    },
-  );
+    expect(v.is(v.array(weightEntrySchema), result.status === 'parsed' ? result.content.weights : [])).toBe(
+      true,
+    );
+  });
 
   await fc.assert(property, { seed: 1, numRuns: 1000 });
 });

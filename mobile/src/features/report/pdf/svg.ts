@@ -1,0 +1,95 @@
+import { escape } from 'html-escaper';
+import { themes } from '@/design/theme';
+import { wrapText, type Font } from './textLayout';
+
+/** SVG markup that starts at y = 0, and the height that it takes. Lengths are in PDF points. */
+export interface Block {
+  height: number;
+  svg: string;
+}
+
+export interface TextStyle extends Font {
+  color: string;
+}
+
+export const CONTENT_WIDTH = 515;
+export const colors = themes.light.colors;
+export const textStyles = {
+  title: { size: 19, isBold: true, color: colors.text },
+  figure: { size: 13.5, isBold: true, color: colors.text },
+  heading: { size: 11, isBold: true, color: colors.primary },
+  body: { size: 9, color: colors.text },
+  note: { size: 8.5, color: colors.secondaryText },
+  columnTitle: { size: 8, isBold: true, color: colors.secondaryText },
+  bandLabel: { size: 8, isBold: true, color: colors.text },
+  caption: { size: 8, color: colors.secondaryText },
+} satisfies Record<string, TextStyle>;
+
+const LINE_HEIGHT_RATIO = 1.3;
+
+export function drawElement(name: string, attributes: Record<string, string | number>, content = ''): string {
+  const attributeTexts = Object.entries(attributes).map(
+    ([key, value]) =>
+      ` ${key}="${typeof value === 'number' ? Math.round(value * 100) / 100 : escape(value)}"`,
+  );
+  return `<${name}${attributeTexts.join('')}>${content}</${name}>`;
+}
+
+/** `y` is the baseline. This is the only function that turns text into markup. */
+export function drawText(
+  text: string,
+  x: number,
+  y: number,
+  style: TextStyle,
+  anchor?: 'middle' | 'end',
+): string {
+  const attributes = {
+    x,
+    y,
+    'font-size': style.size,
+    fill: style.color,
+    ...(style.isBold && { 'font-weight': 'bold' }),
+    ...(anchor && { 'text-anchor': anchor }),
+  };
+  return text === '' ? '' : drawElement('text', attributes, escape(text));
+}
+
+export function drawRule(y: number, color: string, strokeWidth = 0.6, width = CONTENT_WIDTH): string {
+  return drawElement('line', { x2: width, y1: y, y2: y, stroke: color, 'stroke-width': strokeWidth });
+}
+
+export function translateSvg(svg: string, x: number, y: number): string {
+  return drawElement('g', { transform: `translate(${x.toFixed(1)} ${y.toFixed(1)})` }, svg);
+}
+
+/** `height` excludes the offset `y`. */
+export function createParagraph(text: string, width: number, style: TextStyle, x = 0, y = 0): Block {
+  const lineHeight = style.size * LINE_HEIGHT_RATIO;
+  const lines = wrapText(text, width, style);
+  return {
+    height: lines.length * lineHeight,
+    svg: lines.map((line, index) => drawText(line, x, y + style.size + index * lineHeight, style)).join(''),
+  };
+}
+
+export function createSpacer(height: number): Block {
+  return { height, svg: '' };
+}
+
+export function stackBlocks(blocks: Block[]): Block {
+  return blocks.reduce(
+    (stack, block) => ({
+      height: stack.height + block.height,
+      svg: stack.svg + translateSvg(block.svg, 0, stack.height),
+    }),
+    createSpacer(0),
+  );
+}
+
+/** Draws `blocks` over one another, for blocks that are offset horizontally. */
+export function overlayBlocks(blocks: Block[]): Block {
+  return {
+    height: Math.max(0, ...blocks.map(({ height }) => height)),
+    svg: blocks.map(({ svg }) => svg).join(''),
+  };
+}

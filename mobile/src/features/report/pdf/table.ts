@@ -1,0 +1,75 @@
+import { cumsum } from 'd3-array';
+import type { Section } from './pagination';
+import {
+  colors,
+  CONTENT_WIDTH,
+  createParagraph,
+  drawRule,
+  drawText,
+  overlayBlocks,
+  stackBlocks,
+  textStyles,
+  translateSvg,
+  type Block,
+  type TextStyle,
+} from './svg';
+
+export interface TableColumn {
+  title: string;
+  width: number;
+}
+
+export interface TableRow {
+  /** Text, or a drawing of one line's height. */
+  cells: (string | { svg: string })[];
+  /** Printed below the cells, from the second column on. */
+  note?: string | null;
+}
+
+export const EMPTY_CELL = '–';
+const CELL_PADDING = 3;
+const COLUMN_GAP = 6;
+
+export function createHeading(title: string, subtitle = ''): Block {
+  const svg =
+    drawText(title, 0, 12, textStyles.heading) +
+    drawText(subtitle, CONTENT_WIDTH, 12, textStyles.caption, 'end');
+  return { height: 18, svg };
+}
+
+export function createEmptySection(title: string, message: string): Section {
+  return { header: createHeading(title), rows: [createParagraph(message, CONTENT_WIDTH, textStyles.note)] };
+}
+
+function createRow(
+  columns: TableColumn[],
+  { cells, note }: TableRow,
+  style: TextStyle,
+  ruleColor: string,
+): Block {
+  const columnEnds = cumsum(columns, ({ width }) => width);
+  const content = overlayBlocks(
+    columns.map(({ width }, index) => {
+      const cell = cells[index] ?? '';
+      const x = columnEnds[index - 1] ?? 0;
+      return typeof cell === 'string'
+        ? createParagraph(cell, width - COLUMN_GAP, style, x, CELL_PADDING)
+        : { height: 0, svg: translateSvg(cell.svg, x, CELL_PADDING) };
+    }),
+  );
+  const noteX = columnEnds[0] ?? 0;
+  const noteBlock = note
+    ? createParagraph(note, CONTENT_WIDTH - noteX, textStyles.note, noteX, CELL_PADDING + content.height)
+    : { height: 0, svg: '' };
+  const height = content.height + noteBlock.height + 2 * CELL_PADDING;
+  return { height, svg: content.svg + noteBlock.svg + drawRule(height, ruleColor) };
+}
+
+/** The columns' widths must add up to `CONTENT_WIDTH`. */
+export function createTable(heading: Block, columns: TableColumn[], rows: TableRow[]): Section {
+  const titles = { cells: columns.map(({ title }) => title) };
+  return {
+    header: stackBlocks([heading, createRow(columns, titles, textStyles.columnTitle, colors.secondaryText)]),
+    rows: rows.map((row) => createRow(columns, row, textStyles.body, colors.divider)),
+  };
+}
