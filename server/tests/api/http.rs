@@ -1,0 +1,61 @@
+use crate::support::*;
+
+#[tokio::test]
+async fn unknown_route_is_problem() {
+    let app = TestApp::start().await;
+
+    app.anonymous.get("/unknown").await.assert_problem(StatusCode::NOT_FOUND, "not_found");
+}
+
+#[tokio::test]
+async fn unsupported_method_is_problem() {
+    let app = TestApp::start().await;
+
+    app.anonymous.get("/auth/sign-in").await.assert_problem(StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed");
+}
+
+#[tokio::test]
+async fn oversized_body_is_problem() {
+    let app = TestApp::start().await;
+
+    let response = app.anonymous.sign_in(EMAIL, &"x".repeat(64 * 1024)).await;
+
+    response.assert_problem(StatusCode::PAYLOAD_TOO_LARGE, "payload_too_large");
+}
+
+#[tokio::test]
+async fn malformed_path_parameter_is_problem() {
+    let app = TestApp::start().await;
+
+    app.create_user().await.get("/photos/not-a-uuid").await.assert_problem(StatusCode::NOT_FOUND, "not_found");
+}
+
+#[tokio::test]
+async fn outdated_schema_version_requires_upgrade() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let build_request =
+        |version: u32| phone.build_request(Method::GET, "/sync/pull").header("x-schema-version", version);
+
+    send_request(build_request(0)).await.assert_problem(StatusCode::UPGRADE_REQUIRED, "upgrade_required");
+    send_request(build_request(1)).await.assert_success();
+}
+
+#[tokio::test]
+async fn responses_forbid_caching() {
+    let app = TestApp::start().await;
+
+    for path in ["/health/live", "/account", "/unknown"] {
+        assert_eq!(app.anonymous.get(path).await.headers["cache-control"], "no-store", "{path}");
+    }
+}
+
+#[tokio::test]
+async fn request_id_of_response_is_logged_with_route_pattern() {
+    let app = TestApp::start().await;
+
+    let response = app.anonymous.get(&format!("/photos/{}", Uuid::new_v4())).await;
+
+    let request_id = response.headers["x-request-id"].to_str().unwrap();
+    assert!(read_logs().lines().any(|line| line.contains(request_id) && line.contains(r#""route":"/photos/{key}""#)));
+}

@@ -1,0 +1,31 @@
+use std::io::{self, Write};
+use std::sync::{Mutex, Once};
+
+use etappe_server::server::DEFAULT_LOG_FILTER;
+
+static LOG_BYTES: Mutex<Vec<u8>> = Mutex::new(Vec::new());
+
+struct LogWriter;
+
+impl Write for LogWriter {
+    fn write(&mut self, bytes: &[u8]) -> io::Result<usize> {
+        LOG_BYTES.lock().unwrap().write(bytes)
+    }
+
+    fn flush(&mut self) -> io::Result<()> {
+        Ok(())
+    }
+}
+
+/// Records the production log of all in-process servers, plus one line per SQL statement.
+pub fn capture_logs() {
+    static INSTALLATION: Once = Once::new();
+    INSTALLATION.call_once(|| {
+        let filter = format!("{DEFAULT_LOG_FILTER},sqlx::query=debug");
+        tracing_subscriber::fmt().json().with_env_filter(filter).with_writer(|| LogWriter).init();
+    });
+}
+
+pub fn read_logs() -> String {
+    String::from_utf8(LOG_BYTES.lock().unwrap().clone()).unwrap()
+}
