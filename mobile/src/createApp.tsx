@@ -1,15 +1,17 @@
 import { ExpoRoot } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
-import { ServicesContext, type Services } from '@/providers/services';
+import { AppProviders } from '@/providers/AppProviders';
+import type { Services } from '@/providers/services';
 
 const routes = require.context('./app');
 
 export function createApp(services: Services): ComponentType {
+  services.systemUi.keepSplashScreen();
   return function App(): ReactNode {
     return (
-      <ServicesContext value={services}>
+      <AppProviders services={services}>
         <ExpoRoot context={routes} />
-      </ServicesContext>
+      </AppProviders>
     );
   };
 }

@@ -8,6 +8,7 @@ export const durationsMs = { short: 150, medium: 250 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
+export const TAB_BAR_HEIGHT = 58;
 /** Text in a grid with a fixed column count, such as the tab bar or the calendar, grows only this far. */
 export const MAX_GRID_FONT_SCALE = 1.2;
 
@@ -29,3 +30,10 @@ export const textStyles = {
   small: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof textStyles;
+
+/** The padding of a tab's scrolling content. The bottom clears the tab bar's raised button. */
+export const tabContentStyle = {
+  paddingTop: spacing.xs,
+  paddingHorizontal: spacing.lg,
+  paddingBottom: spacing.xxl,
+} as const;

@@ -1,5 +1,5 @@
 import { addDays, addMonths, type LocalDate } from './dates';
-import { MAX_WEIGHT_KG, MIN_ENTRY_DATE, MIN_WEIGHT_KG } from './limits';
+import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from './limits';
 import { roundToDecimals, toDisplayWeight, type WeightUnit } from './units';
 
 export const CHART_PERIODS = ['4W', '3M', '6M', '1Y', 'all'] as const;
@@ -8,9 +8,7 @@ export type ChartPeriod = (typeof CHART_PERIODS)[number];
 const MONTH_COUNTS = { '3M': 3, '6M': 6, '1Y': 12 };
 const TYPING_CHECK_THRESHOLD_KG = 5;
 
-export function getPeriodStartDate(period: ChartPeriod, today: LocalDate): LocalDate {
-  // One day earlier, so that the earliest valid instant is included in every time zone.
-  if (period === 'all') return addDays(MIN_ENTRY_DATE, -1);
+export function getPeriodStartDate(period: Exclude<ChartPeriod, 'all'>, today: LocalDate): LocalDate {
   return period === '4W' ? addDays(today, -28) : addMonths(today, -MONTH_COUNTS[period]);
 }
 

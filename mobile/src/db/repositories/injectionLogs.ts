@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gte, lt, max, ne } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, max, ne, sql } from 'drizzle-orm';
 import type { Timestamp } from '@/domain/dates';
 import type { InjectionLog } from '@/domain/entities';
 import type { SiteUsage } from '@/domain/siteRotation';
@@ -9,22 +9,24 @@ import { injectionLogs, medications } from '../schema';
 /** `medicationName` is null until the medication has been pulled. */
 export type InjectionListEntry = InjectionLog & { medicationName: string | null };
 
+const OLDEST_FIRST = [injectionLogs.injectedAt, injectionLogs.id];
+
 export async function findInjectionLog(database: Database, id: string): Promise<InjectionLog | null> {
   return (await database.select().from(injectionLogs).where(eq(injectionLogs.id, id)).get()) ?? null;
 }
 
 export function listInjectionPage(
   database: Database,
-  offset: number,
+  lastEntry: InjectionLog | null,
   limit: number,
 ): Promise<InjectionListEntry[]> {
   return database
     .select({ ...getTableColumns(injectionLogs), medicationName: medications.name })
     .from(injectionLogs)
     .leftJoin(medications, eq(medications.id, injectionLogs.medicationId))
-    .orderBy(desc(injectionLogs.injectedAt), desc(injectionLogs.id))
-    .limit(limit)
-    .offset(offset);
+    .where(lastEntry ? sql`${OLDEST_FIRST} < ${[lastEntry.injectedAt, lastEntry.id]}` : undefined)
+    .orderBy(...OLDEST_FIRST.map(desc))
+    .limit(limit);
 }
 
 export function listInjectedDoses(
@@ -36,7 +38,7 @@ export function listInjectedDoses(
     .select({ medicationId, injectedAt, dose })
     .from(injectionLogs)
     .where(since === null ? undefined : gte(injectedAt, since))
-    .orderBy(injectedAt, injectionLogs.id);
+    .orderBy(...OLDEST_FIRST);
 }
 
 export async function getSiteUsage(database: Database, excludedId?: string): Promise<SiteUsage> {

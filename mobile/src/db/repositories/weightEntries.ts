@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lte, ne } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, ne, sql } from 'drizzle-orm';
 import type { Timestamp } from '@/domain/dates';
 import type { WeightMeasurement } from '@/domain/dosePeriods';
 import type { WeightEntry } from '@/domain/entities';
@@ -65,16 +65,16 @@ export function listWeightMeasurements(
 
 export async function listWeightPage(
   database: Database,
-  offset: number,
+  lastEntry: WeightEntry | null,
   limit: number,
 ): Promise<WeightListEntry[]> {
   // The extra row is the predecessor of the page's last entry.
   const entries = await database
     .select()
     .from(weightEntries)
+    .where(lastEntry ? sql`${OLDEST_FIRST} < ${[lastEntry.measuredAt, lastEntry.id]}` : undefined)
     .orderBy(...NEWEST_FIRST)
-    .limit(limit + 1)
-    .offset(offset);
+    .limit(limit + 1);
   return entries
     .slice(0, limit)
     .map((entry, index) => ({ ...entry, previousKg: entries[index + 1]?.weightKg ?? null }));

@@ -6,8 +6,20 @@ export const checkInsCatalog: Catalog['checkIns'] = {
   deleteTitle: 'Diesen Check-in löschen?',
   mood: 'Stimmung',
   energy: 'Energie',
-  moodLevels: { 1: 'Sehr gedrückt', 2: 'Gedrückt', 3: 'Geht so', 4: 'Gut', 5: 'Sehr gut' },
-  energyLevels: { 1: 'Sehr wenig', 2: 'Wenig', 3: 'Mittel', 4: 'Viel', 5: 'Sehr viel' },
+  moodLevels: {
+    level1: 'Sehr gedrückt',
+    level2: 'Gedrückt',
+    level3: 'Geht so',
+    level4: 'Gut',
+    level5: 'Sehr gut',
+  },
+  energyLevels: {
+    level1: 'Sehr wenig',
+    level2: 'Wenig',
+    level3: 'Mittel',
+    level4: 'Viel',
+    level5: 'Sehr viel',
+  },
   level: '{{scale}} {{level}} von 5',
   symptomsTitle: 'Beschwerden',
   symptoms: {
@@ -27,7 +39,7 @@ export const checkInsCatalog: Catalog['checkIns'] = {
   severityOf: 'Stärke: {{symptom}}',
   noSymptoms: 'Keine Beschwerden notiert',
   noCheckIn: 'Kein Check-in',
-  addForDay: 'Check-in für diesen Tag',
+  addForDay: 'Check-in für diesen Tag eintragen',
   editForDay: 'Check-in bearbeiten',
   injectionDay: 'Tag der Injektion',
   daysAfterInjection_one: '{{count}} Tag nach der Injektion',
@@ -46,7 +58,7 @@ export const checkInsCatalog: Catalog['checkIns'] = {
       'Tage mit der Beschwerde von allen Tagen mit Check-in. Tag 0 ist der Tag der Injektion. Tage ohne Check-in zählen nicht mit.',
     cell: '{{symptom}}, Tag {{dayOffset}}: an {{dayCount}} von {{checkInCount}} Tagen mit Check-in',
     notEnoughData:
-      'Die Übersicht erscheint, sobald du {{count}} Check-ins an Tagen nach einer Injektion hast.',
+      'Die Übersicht erscheint, sobald du {{minCount}} Check-ins an Tagen nach einer Injektion hast.',
     noSymptoms: 'In diesen Check-ins hast du keine Beschwerden notiert.',
   },
 };

@@ -4,6 +4,7 @@ export const injectionsCatalog: Catalog['injections'] = {
   newTitle: 'Injektion eintragen',
   editTitle: 'Injektion bearbeiten',
   saved: 'Injektion gespeichert',
+  savedAsDefault: 'Injektion und übliche Dosis gespeichert',
   deleteTitle: 'Diese Injektion löschen?',
   medication: 'Medikament',
   dose: 'Dosis',
@@ -64,7 +65,7 @@ export const injectionsCatalog: Catalog['injections'] = {
     injectionCount_one: '{{count}} Injektion',
     injectionCount_other: '{{count}} Injektionen',
     noWeightChange: 'Zu wenige Gewichte für eine Differenz',
-    showAll: 'Alle {{count}} anzeigen',
+    showEarlier: 'Frühere anzeigen',
   },
   medications: {
     title: 'Medikamente',
@@ -81,8 +82,7 @@ export const injectionsCatalog: Catalog['injections'] = {
     intervalDays_other: 'Alle {{count}} Tage',
     archive: 'Archiviert',
     archiveHint: 'Kein nächster Tag, keine Erinnerungen. Die Injektionen bleiben im Tagebuch.',
-    restore: 'Zurückholen',
-    restoreNamed: '{{name}} zurückholen',
+    restore: '{{name}} zurückholen',
     saved: 'Medikament gespeichert',
   },
 };

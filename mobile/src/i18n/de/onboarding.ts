@@ -3,6 +3,11 @@ import type { Catalog } from '../en';
 export const onboardingCatalog: Catalog['onboarding'] = {
   progress: 'Schritt {{step}} von {{stepCount}}',
   finish: 'Tagebuch starten',
+  leave: {
+    title: 'Später einrichten?',
+    message: 'Dein Konto bleibt bestehen. Du kannst dich jederzeit anmelden und weitermachen.',
+    confirm: 'Abmelden',
+  },
   consent: {
     title: 'Bevor es losgeht',
     message: 'In deinem Tagebuch stehen Gesundheitsdaten. Deshalb fragen wir zuerst.',

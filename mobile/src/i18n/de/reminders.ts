@@ -10,7 +10,6 @@ export const remindersCatalog: Catalog['reminders'] = {
   enabledHint: 'Am Tag der Injektion und noch einmal am Morgen danach',
   time: 'Uhrzeit der Erinnerung',
   discretionNote: 'Eine Erinnerung nennt nie dein Medikament oder deine Therapie.',
-  intervalOf: 'Abstand: {{name}}',
   next: 'Nächste Erinnerung: {{date}}, {{time}}',
   noneScheduled: 'Die nächste Erinnerung wird geplant, sobald du eine Injektion einträgst.',
   permissionMissing: 'Mitteilungen sind für Etappe ausgeschaltet. So können wir dich nicht erinnern.',

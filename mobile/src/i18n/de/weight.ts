@@ -5,7 +5,7 @@ export const weightCatalog: Catalog['weight'] = {
   newTitle: 'Gewicht eintragen',
   editTitle: 'Gewicht bearbeiten',
   saved: 'Gewicht gespeichert',
-  startWeight: 'Startgewicht (optional)',
+  startWeight: 'Startgewicht in {{unit}} (optional)',
   startWeightHint: 'Ohne Angabe rechnet Etappe ab deinem ersten Eintrag.',
   unit: 'Gewichtseinheit',
   units: { kg: 'Kilogramm (kg)', lb: 'Pfund (lb)' },

@@ -4,8 +4,8 @@ export const checkInsCatalog = {
   deleteTitle: 'Delete this check-in?',
   mood: 'Mood',
   energy: 'Energy',
-  moodLevels: { 1: 'Very low', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Very good' },
-  energyLevels: { 1: 'Very low', 2: 'Low', 3: 'Medium', 4: 'High', 5: 'Very high' },
+  moodLevels: { level1: 'Very low', level2: 'Low', level3: 'Okay', level4: 'Good', level5: 'Very good' },
+  energyLevels: { level1: 'Very low', level2: 'Low', level3: 'Medium', level4: 'High', level5: 'Very high' },
   level: '{{scale}} {{level}} of 5',
   symptomsTitle: 'Symptoms',
   symptoms: {
@@ -43,7 +43,8 @@ export const checkInsCatalog = {
     legend:
       'Days with the symptom out of days with a check-in. Day 0 is the injection day. Days without a check-in are not counted.',
     cell: '{{symptom}}, day {{dayOffset}}: {{dayCount}} of {{checkInCount}} days with a check-in',
-    notEnoughData: 'This overview appears once you have {{count}} check-ins in the days after an injection.',
+    notEnoughData:
+      'This overview appears once you have {{minCount}} check-ins in the days after an injection.',
     noSymptoms: 'You noted no symptoms in these check-ins.',
   },
 };

@@ -2,6 +2,7 @@ export const injectionsCatalog = {
   newTitle: 'Log injection',
   editTitle: 'Edit injection',
   saved: 'Injection saved',
+  savedAsDefault: 'Injection and usual dose saved',
   deleteTitle: 'Delete this injection?',
   medication: 'Medication',
   dose: 'Dose',
@@ -61,7 +62,7 @@ export const injectionsCatalog = {
     injectionCount_one: '{{count}} injection',
     injectionCount_other: '{{count}} injections',
     noWeightChange: 'Too few weights for a difference',
-    showAll: 'Show all {{count}}',
+    showEarlier: 'Show earlier doses',
   },
   medications: {
     title: 'Medications',
@@ -78,8 +79,7 @@ export const injectionsCatalog = {
     intervalDays_other: 'Every {{count}} days',
     archive: 'Archived',
     archiveHint: 'No due date and no reminders. Its injections stay in your diary.',
-    restore: 'Restore',
-    restoreNamed: 'Restore {{name}}',
+    restore: 'Restore {{name}}',
     saved: 'Medication saved',
   },
 };

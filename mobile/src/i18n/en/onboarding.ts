@@ -1,6 +1,11 @@
 export const onboardingCatalog = {
   progress: 'Step {{step}} of {{stepCount}}',
   finish: 'Start my diary',
+  leave: {
+    title: 'Set up later?',
+    message: 'Your account stays. You can sign in and continue at any time.',
+    confirm: 'Sign out',
+  },
   consent: {
     title: 'Before you start',
     message: 'Your diary holds health data, so we ask first.',

@@ -8,7 +8,6 @@ export const remindersCatalog = {
   enabledHint: 'On the injection day, and once more the next morning',
   time: 'Reminder time',
   discretionNote: 'A reminder never names your medication or your therapy.',
-  intervalOf: 'Interval: {{name}}',
   next: 'Next reminder: {{date}}, {{time}}',
   noneScheduled: 'The next reminder is planned as soon as you log an injection.',
   permissionMissing: 'Notifications are off for Etappe, so it cannot remind you.',

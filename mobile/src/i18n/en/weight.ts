@@ -3,7 +3,7 @@ export const weightCatalog = {
   newTitle: 'Log weight',
   editTitle: 'Edit weight',
   saved: 'Weight saved',
-  startWeight: 'Start weight (optional)',
+  startWeight: 'Start weight in {{unit}} (optional)',
   startWeightHint: 'Without it, Etappe counts from your first entry.',
   unit: 'Weight unit',
   units: { kg: 'Kilograms (kg)', lb: 'Pounds (lb)' },

@@ -1,4 +1,4 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 import type { Preferences } from '@/domain/preferences';
@@ -6,6 +6,7 @@ import type { Preferences } from '@/domain/preferences';
 export interface SystemUi {
   /** Makes the window and the system's own pickers and sheets match the app. */
   applyAppearance: (appearance: Preferences['appearance'], backgroundColor: string) => void;
+  keepSplashScreen: () => void;
   hideSplashScreen: () => void;
 }
 
@@ -14,5 +15,6 @@ export const deviceSystemUi: SystemUi = {
     Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
     void setBackgroundColorAsync(backgroundColor);
   },
+  keepSplashScreen: () => void preventAutoHideAsync(),
   hideSplashScreen,
 };

@@ -1,0 +1,1 @@
+export { CheckInFormScreen as default } from '@/features/check-ins/CheckInFormScreen';

@@ -1,0 +1,1 @@
+export { InjectionFormScreen as default } from '@/features/injections/InjectionFormScreen';

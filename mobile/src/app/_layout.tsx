@@ -1,0 +1,2 @@
+export { RenderErrorScreen as ErrorBoundary } from '@/features/navigation/RenderErrorScreen';
+export { RootLayout as default } from '@/features/navigation/RootLayout';

@@ -1,0 +1,33 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactNode } from 'react';
+import { QueryState } from '@/design/components/QueryState';
+import { ProfileContext, useProfileQuery } from '@/queries/profile';
+import { useReminderLifecycle } from '../reminders/useReminderLifecycle';
+
+const PUSHED_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+};
+
+export function DiaryLayout(): ReactNode {
+  return (
+    <QueryState query={useProfileQuery()}>
+      {(profile) => (
+        <ProfileContext value={profile}>
+          <DiaryStack />
+        </ProfileContext>
+      )}
+    </QueryState>
+  );
+}
+
+function DiaryStack(): ReactNode {
+  useReminderLifecycle();
+  return (
+    <Stack
+      screenOptions={({ route }) => (route.name.startsWith('(modals)') ? MODAL_OPTIONS : PUSHED_OPTIONS)}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AccountProvider } from './AccountProvider';
+import { LocaleProvider } from './LocaleProvider';
+import { PreferencesProvider } from './PreferencesProvider';
+import { ServicesContext, type Services } from './services';
+
+/** Sits above the router, so that its error boundary still has the theme and the language. */
+export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <AccountProvider>
+        <PreferencesProvider>
+          <LocaleProvider>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </LocaleProvider>
+        </PreferencesProvider>
+      </AccountProvider>
+    </ServicesContext>
+  );
+}
