@@ -1,0 +1,62 @@
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
+import { API_URL, APP_URL, findChromium, getTestDatabaseUrl } from './support/environment';
+
+const LOCALES = ['de-DE', 'en-GB'];
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 640 },
+];
+
+const screenshotProjects = LOCALES.flatMap((locale) =>
+  COLOR_SCHEMES.flatMap((colorScheme) =>
+    VIEWPORTS.map((viewport) => ({
+      name: `screenshots-${locale.slice(0, 2)}-${colorScheme}-${viewport.width}`,
+      testMatch: 'screenshots.spec.ts',
+      use: { locale, colorScheme, viewport, deviceScaleFactor: 2 },
+    })),
+  ),
+);
+
+const webServers: PlaywrightTestConfig['webServer'] = [
+  {
+    command: 'cargo run --manifest-path server/Cargo.toml --example dev-server',
+    url: `${API_URL}/health/ready`,
+    env: { BIND_ADDRESS: `127.0.0.1:${new URL(API_URL).port}`, DATABASE_URL: getTestDatabaseUrl() },
+    timeout: 900_000,
+    reuseExistingServer: 'E2E_API_URL' in process.env,
+    cwd: '..',
+  },
+  {
+    command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${new URL(APP_URL).port}`,
+    url: APP_URL,
+    reuseExistingServer: 'E2E_APP_URL' in process.env,
+    cwd: '..',
+  },
+];
+
+export default defineConfig({
+  outputDir: '../test-results',
+  tsconfig: '../tsconfig.json',
+  reporter: 'list',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: APP_URL,
+    actionTimeout: 30_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    viewport: VIEWPORTS[0],
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },
+    ...screenshotProjects,
+  ],
+  webServer: webServers,
+});

@@ -1,0 +1,3 @@
+import type { Scenarios } from '../support/scenario';
+
+export const accountScenarios: Scenarios = {};

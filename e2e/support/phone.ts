@@ -1,0 +1,71 @@
+import { expect, type BrowserContext, type WebSocketRoute } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { Catalog } from '@/i18n/en';
+import { TEST_PASSWORD } from '@etappe/dev/accounts/createAccount';
+import { API_URL } from './environment';
+
+/** Accepts the keys of every catalog, as `namespace:key`. */
+export type Translate = TFunction<['common', ...(keyof Catalog)[]]>;
+export type Phone = Awaited<ReturnType<typeof createPhone>>;
+
+export async function createPhone(context: BrowserContext, t: Translate) {
+  let isOnline = true;
+  const sockets = new Set<WebSocketRoute>();
+  // Only the API is cut off, because a relaunch still has to load the app itself.
+  await context.route(`${API_URL}/**`, (route) =>
+    isOnline ? route.fallback() : route.abort('internetdisconnected'),
+  );
+  await context.routeWebSocket(`${API_URL.replace('http', 'ws')}/**`, async (socket) => {
+    if (isOnline) sockets.add(socket).add(socket.connectToServer());
+    else await socket.close();
+  });
+  const page = await context.newPage();
+
+  async function waitForScreen() {
+    await expect(page.getByRole('button').first()).toBeVisible();
+  }
+
+  return {
+    page,
+    /** Starts the app at `path`. */
+    async launch(path = '/') {
+      await page.goto(path);
+      await waitForScreen();
+    },
+    /** A string must equal the button's label. */
+    async press(name: string | RegExp) {
+      await page.getByRole('button', { name, exact: true }).click();
+    },
+    async pressInDialog(name: string) {
+      await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+    },
+    async openTab(name: string) {
+      await page.getByRole('tab', { name }).click();
+    },
+    async fill(label: string, text: string) {
+      await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+    },
+    /** Sets the date or time button with `label` to a LocalDate or LocalTime. */
+    async pickValue(label: string, value: string) {
+      await page.getByRole('button', { name: `${label}: ` }).click();
+      await page.getByRole('dialog').locator('input').fill(value);
+      await this.pressInDialog(t('done'));
+    },
+    async signIn(email: string, password = TEST_PASSWORD) {
+      await this.launch('/sign-in');
+      await page.getByRole('textbox').first().fill(email);
+      await page.locator('input[type=password]').fill(password);
+      await page.keyboard.press('Enter');
+      await expect(page.getByRole('tab', { name: t('tabs.index') })).toBeVisible({ timeout: 90_000 });
+    },
+    async setOnline(value: boolean) {
+      isOnline = value;
+      if (isOnline) {
+        await page.evaluate(() => window.dispatchEvent(new Event('online')));
+      } else {
+        await Promise.all([...sockets].map((socket) => socket.close()));
+        sockets.clear();
+      }
+    },
+  };
+}
