@@ -1,6 +1,8 @@
 import type { ApiServices } from '@/api/apiServices';
 import { createFakeAccountApi } from './server/fakeAccountApi';
 import { createFakeAuthApi } from './server/fakeAuthApi';
+import { createFakeEventApi } from './server/fakeEventApi';
+import { createFakeGroupApi } from './server/fakeGroupApi';
 import { createFakePhotoApi } from './server/fakePhotoApi';
 import type { FakeServer } from './server/fakeServer';
 import { createFakeSyncApi } from './server/fakeSyncApi';
@@ -21,6 +23,8 @@ export function createFakeApiServices(
       const send = createAuthorizedFakeSender(server, sendPublic, authorize);
       return {
         accountApi: createFakeAccountApi(server, send),
+        eventApi: createFakeEventApi(server, sendPublic, authorize),
+        groupApi: createFakeGroupApi(server, send),
         photoApi: createFakePhotoApi(server, send),
         syncApi: createFakeSyncApi(server, send),
       };

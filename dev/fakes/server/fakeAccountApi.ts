@@ -5,6 +5,7 @@ import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { completeCredentialChange, parseField, startCeremony, storePasskey, verifyReauthentication } from './credentials';
 import { findUserByEmail, type FakeAuthSession, type FakeServer, type FakeUser } from './fakeServer';
 import type { SendAuthorizedFakeRequest } from './fakeTransport';
+import { endMembership, exportMembership } from './groups';
 import { deletePhotoObjects } from './records';
 import { listSessions } from './sessions';
 import { startVerification, verifyCode } from './verifications';
@@ -29,7 +30,7 @@ export function createFakeAccountApi(server: FakeServer, send: SendAuthorizedFak
         account: toAccount(user),
         passkeys: listPasskeys(user),
         authSessions: listAuthSessions(user, session),
-        groupMembership: null,
+        groupMembership: exportMembership(server, user.userId),
       })),
     recordConsent: ({ version }) =>
       send((user) => {
@@ -83,7 +84,7 @@ export function createFakeAccountApi(server: FakeServer, send: SendAuthorizedFak
     signOut: () => send((_, session) => void server.sessions.delete(session.id)),
     deleteAccount: () =>
       send((user) => {
-        server.deletionListeners.forEach((listener) => listener(user));
+        endMembership(server, user.userId);
         deletePhotoObjects(server, user);
         for (const { id } of listSessions(server, user)) server.sessions.delete(id);
         server.users.delete(user.userId);

@@ -1,4 +1,6 @@
 import type { ApiTypes } from '@/api/apiTypes';
+import type { ServerEvent } from '@/api/eventApi';
+import type { Group, GroupPost } from '@/api/groupApi';
 import type { SyncRecord } from '@/api/syncApi';
 import type { Timestamp } from '@/domain/dates';
 import type { Clock } from '@/services/platform/clock';
@@ -34,6 +36,20 @@ export interface FakeVerification extends FakeMail {
   createdAt: Timestamp;
 }
 
+export interface FakeGroup extends Pick<Group, 'id' | 'name' | 'createdAt'> {
+  inviteCode: string;
+  /** Oldest first. */
+  posts: GroupPost[];
+  lastSequence: number;
+}
+
+export interface FakeMembership extends Pick<Group, 'role' | 'shareWeightPercent'> {
+  group: FakeGroup;
+  userId: string;
+  lastReadSequence: number;
+  joinedAt: Timestamp;
+}
+
 /** The state of the in-memory server. The contract tests keep its behaviour equal to the real one's. */
 export interface FakeServer {
   clock: Clock;
@@ -51,10 +67,13 @@ export interface FakeServer {
   /** Oldest first. */
   sentMails: FakeMail[];
   mailListeners: Set<(mail: FakeMail) => void>;
-  /** Called after a request of `session` has changed its user's diary. */
-  diaryListeners: Set<(session: FakeAuthSession) => void>;
-  /** Called before a user is removed. */
-  deletionListeners: Set<(user: FakeUser) => void>;
+  connections: Set<{ session: FakeAuthSession; sendEvent: (event: ServerEvent) => void }>;
+  /** By user ID, in the order of joining. */
+  memberships: Map<string, FakeMembership>;
+  departureReasons: Map<string, ApiTypes['DepartureReason']>;
+  /** Holds a `getBlockKey` per block. */
+  blocks: Set<string>;
+  reportedPosts: GroupPost[];
 }
 
 export function createFakeServer(clock: Clock): FakeServer {
@@ -72,8 +91,11 @@ export function createFakeServer(clock: Clock): FakeServer {
     photoQuotaBytes: 1024 ** 3,
     sentMails: [],
     mailListeners: new Set(),
-    diaryListeners: new Set(),
-    deletionListeners: new Set(),
+    connections: new Set(),
+    memberships: new Map(),
+    departureReasons: new Map(),
+    blocks: new Set(),
+    reportedPosts: [],
   };
 }
 

@@ -19,7 +19,10 @@ export function storeRecord(user: FakeUser, record: SyncRecord): void {
 }
 
 export function notifyDiaryListeners(server: FakeServer, session: FakeAuthSession): void {
-  server.diaryListeners.forEach((listener) => listener(session));
+  for (const connection of server.connections) {
+    const isOtherPhone = connection.session.userId === session.userId && connection.session !== session;
+    if (isOtherPhone) connection.sendEvent('diary_changed');
+  }
 }
 
 export function requireConsent(user: FakeUser): void {

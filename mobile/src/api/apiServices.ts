@@ -1,6 +1,8 @@
 import { createHttpAccountApi, type AccountApi } from './accountApi';
 import { createHttpAuthApi, type AuthApi } from './authApi';
 import type { Authorize } from './authorizer';
+import { createWebSocketEventApi, type EventApi } from './eventApi';
+import { createHttpGroupApi, type GroupApi } from './groupApi';
 import { createAuthorizedRequestSender, createRequestSender } from './httpClient';
 import { createHttpPhotoApi, type PhotoApi } from './photoApi';
 import { createHttpSyncApi, type SyncApi } from './syncApi';
@@ -8,6 +10,8 @@ import { createHttpSyncApi, type SyncApi } from './syncApi';
 /** The APIs of one auth session. */
 export interface AuthorizedApis {
   accountApi: AccountApi;
+  eventApi: EventApi;
+  groupApi: GroupApi;
   photoApi: PhotoApi;
   syncApi: SyncApi;
 }
@@ -24,6 +28,8 @@ export function createHttpApiServices(apiUrl: string): ApiServices {
       const send = createAuthorizedRequestSender(apiUrl, authorize);
       return {
         accountApi: createHttpAccountApi(send),
+        eventApi: createWebSocketEventApi(apiUrl, authorize),
+        groupApi: createHttpGroupApi(send),
         photoApi: createHttpPhotoApi(send),
         syncApi: createHttpSyncApi(send),
       };

@@ -32,7 +32,7 @@ export interface SyncEngine {
 }
 
 /** Doubles per attempt. The jitter keeps all phones from returning at once after an outage. */
-function calculateBackoffMs(attemptCount: number): number {
+export function calculateBackoffMs(attemptCount: number): number {
   const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (attemptCount - 1), MAX_BACKOFF_MS);
   return backoffMs * (0.5 + Math.random() / 2);
 }

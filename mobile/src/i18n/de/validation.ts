@@ -14,4 +14,5 @@ export const validationCatalog: Catalog['validation'] = {
   passwordTooShort: 'Verwende mindestens 10 Zeichen.',
   passwordTooLong: 'Verwende höchstens 128 Zeichen.',
   invalidCode: 'Gib die 6 Ziffern aus der E-Mail ein.',
+  invalidInviteCode: 'Gib die 8 Zeichen des Einladungscodes ein.',
 };

@@ -1,1 +1,177 @@
-export const groupCatalog = {};
+export const groupCatalog = {
+  intro: {
+    title: 'Easier together',
+    message:
+      'A private circle of up to {{maxCount}} people who encourage each other. By invitation only, and entirely optional.',
+    visibleTitle: 'The group sees',
+    visible: 'Your name, your messages and the milestones in percent that you share',
+    privateTitle: 'The group never sees',
+    private: 'Your weight, injections, check-ins, photos and questions',
+  },
+  departure: {
+    removed: 'You were removed from your group, and your posts there were deleted. Your diary is unchanged.',
+    dissolved: 'Your group was dissolved, and all its posts were deleted. Your diary is unchanged.',
+    dismiss: 'Got it',
+  },
+  nameLabel: 'Group name',
+  rename: 'Rename group',
+  displayNameNote: 'The group will see you as “{{name}}”. You can change that name in Settings.',
+  privacyNote: 'Nobody here can see your diary.',
+  offlineHint: 'The group needs a connection. Your diary works without one.',
+  create: {
+    title: 'Create a group',
+    submit: 'Create',
+  },
+  join: {
+    title: 'Join by code',
+    submit: 'Join',
+    codeLabel: 'Invite code',
+    codeHint: '8 characters, from the person who created the group',
+  },
+  rules: {
+    title: 'Group rules',
+    accept: 'I accept the group rules',
+    respect: {
+      title: 'Be kind',
+      text: 'Insults, harassment and advertising are not tolerated.',
+    },
+    privacy: {
+      title: 'Keep it private',
+      text: 'What others share stays in the group.',
+    },
+    advice: {
+      title: 'Give no medical advice',
+      text: 'Questions about doses and medication belong at the practice.',
+    },
+  },
+  details: {
+    open: 'Group details',
+  },
+  members: {
+    title: 'Members: {{memberCount}} of {{maxCount}}',
+    count: '{{memberCount}} of {{maxCount}}',
+    you: 'You',
+    owner: 'Owner',
+    blocked: 'Blocked',
+    unnamed: 'New member',
+  },
+  invite: {
+    open: 'Invite',
+    title: 'Invite someone',
+    hint: 'Anyone with this code can join and read all posts. Give it only to people you trust.',
+    full: 'Your group is full. Nobody can join until a member leaves.',
+    share: 'Share code',
+    message: 'Join my group in the Etappe app: open Group, choose “Join by code” and enter {{code}}',
+    regenerate: {
+      label: 'Get a new code',
+      title: 'Replace the code?',
+      message: 'The current code stops working. Everyone who has joined stays in the group.',
+      confirm: 'Replace',
+    },
+  },
+  feed: {
+    noMembers: {
+      title: 'Your group is ready',
+      message: 'Invite the people you would like to have with you.',
+    },
+    noPosts: {
+      title: 'No posts yet',
+      message: 'Say hello to get things started.',
+    },
+    postHint: 'Opens the options for this post',
+    ownPost: 'Your post',
+    postBy: 'Post by {{name}}',
+  },
+  composer: {
+    label: 'Write a message',
+    send: 'Send',
+    sending: 'Sending',
+    failed: 'Not sent. {{reason}}',
+    milestone: 'Share a milestone',
+  },
+  milestone: {
+    caption: '{{name}} reached a milestone',
+    ownCaption: 'You reached a milestone',
+    title: 'Share {{percent}} with the group?',
+    message: 'The group sees only this change since your start, never your weight.',
+    confirm: 'Share',
+    offer: {
+      title: '{{percent}} since your start',
+      message: 'Only you can see this. Would you like to tell the group?',
+      accept: 'Tell the group',
+      dismiss: 'Not now',
+    },
+  },
+  sharing: {
+    section: 'Milestones',
+    label: 'Share weight change in percent',
+    hint: 'Nothing is posted without your tap. Your weight is never shared.',
+    noGroup: 'Available once you are in a group',
+    stop: {
+      title: 'Stop sharing?',
+      message: 'The milestones that you have posted will be deleted from the group.',
+      confirm: 'Stop sharing',
+    },
+  },
+  actions: {
+    deletePost: {
+      label: 'Delete post',
+      title: 'Delete this post?',
+      message: 'It will be deleted for everyone in the group.',
+      confirm: 'Delete',
+      done: 'Post deleted',
+    },
+    reportPost: {
+      label: 'Report post',
+      title: 'Report this post?',
+      message: 'It will be e-mailed to the operator of Etappe for review. Nobody in the group is told.',
+      confirm: 'Report',
+      done: 'Thank you. The post was reported.',
+    },
+    block: {
+      label: 'Block {{name}}',
+      title: 'Block {{name}}?',
+      message:
+        'You will no longer see their posts. They are not told and can still see yours. You can undo this in the member list.',
+      confirm: 'Block',
+      done: '{{name}} is blocked',
+    },
+    unblock: {
+      label: 'Unblock {{name}}',
+      title: 'Unblock {{name}}?',
+      message: 'You will see their posts again, including earlier ones.',
+      confirm: 'Unblock',
+      done: '{{name}} is no longer blocked',
+    },
+    remove: {
+      label: 'Remove member',
+      title: 'Remove {{name}}?',
+      message: 'Their posts will be deleted, and the group gets a new invite code.',
+      confirm: 'Remove',
+      done: '{{name}} was removed',
+    },
+    leave: {
+      label: 'Leave group',
+      title: 'Leave this group?',
+      message: 'Your posts will be deleted. To come back, you need an invite code.',
+      confirm: 'Leave',
+      done: 'You left the group',
+    },
+    dissolve: {
+      label: 'Dissolve group',
+      title: 'Dissolve this group?',
+      message: 'The group and all its posts will be deleted for everyone. This cannot be undone.',
+      confirm: 'Dissolve',
+      done: 'The group was dissolved',
+    },
+  },
+  errors: {
+    offline: 'Offline – group unavailable',
+    group_full: 'Group is full',
+    invalid_invite_code: 'No group has this code. Check it, or ask for the current one.',
+    already_in_group: 'You are already in a group.',
+    not_in_group: 'You are no longer in this group.',
+    not_found: 'That post or member is no longer in the group.',
+    sharing_disabled: 'Switch on sharing in the group details first.',
+  },
+};

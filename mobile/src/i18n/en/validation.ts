@@ -12,4 +12,5 @@ export const validationCatalog = {
   passwordTooShort: 'Use at least 10 characters.',
   passwordTooLong: 'Use at most 128 characters.',
   invalidCode: 'Enter the 6 digits from the e-mail.',
+  invalidInviteCode: 'Enter the 8 characters of the invite code.',
 };
