@@ -29,6 +29,10 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+export function isConnectionErrorCode(code: string): boolean {
+  return CONNECTION_ERROR_CODES.some((connectionCode) => connectionCode === code);
+}
+
 export function isConnectionError(error: unknown): boolean {
-  return hasErrorCode(error, ...CONNECTION_ERROR_CODES);
+  return error instanceof ApiError && isConnectionErrorCode(error.code);
 }

@@ -1,4 +1,6 @@
-import { deleteAccountDatabase } from '@/db/accountDatabase';
+import { deleteAccountDatabase, hasReadableDatabase, openAccountDatabase } from '@/db/accountDatabase';
+import type { UnsyncedData } from '@/db/repositories/unsyncedData';
+import { countUnsyncedData } from '@/db/repositories/unsyncedData';
 import { listKnownAccounts, removeKnownAccount, type KnownAccount } from './accountStorage';
 import type { Services } from './services';
 
@@ -11,8 +13,20 @@ export async function listLocalDiaries({ databaseFiles, secureStore }: Services)
 
 /** Deletes everything that this phone holds of an account that is not open. */
 export async function removeLocalDiary(services: Services, userId: string): Promise<void> {
+  services.documents.deleteTemporaryFiles();
   // The database goes after the photos: while it exists, Welcome offers to repeat an interrupted removal.
   await services.getPhotoFiles(userId).deleteAllFiles();
   await deleteAccountDatabase(services, userId);
   await removeKnownAccount(services.secureStore, userId);
+}
+
+/** Returns null if the database cannot be read. */
+export async function inspectLocalDiary(services: Services, userId: string): Promise<UnsyncedData | null> {
+  try {
+    if (!(await hasReadableDatabase(services, userId))) return null;
+    const database = await openAccountDatabase(services, userId);
+    return await countUnsyncedData(database).finally(database.close);
+  } catch {
+    return null;
+  }
 }

@@ -1,0 +1,1 @@
+export { LocalDiariesScreen as default } from '@/features/account/LocalDiariesScreen';

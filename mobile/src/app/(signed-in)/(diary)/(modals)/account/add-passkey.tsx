@@ -1,0 +1,1 @@
+export { AddPasskeyScreen as default } from '@/features/account/AddPasskeyScreen';

@@ -1,0 +1,1 @@
+export { RemovePasskeyScreen as default } from '@/features/account/RemovePasskeyScreen';

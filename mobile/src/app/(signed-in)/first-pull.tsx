@@ -1,0 +1,1 @@
+export { FirstPullScreen as default } from '@/features/sync/FirstPullScreen';

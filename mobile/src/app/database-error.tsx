@@ -1,0 +1,1 @@
+export { DatabaseErrorScreen as default } from '@/features/account/DatabaseErrorScreen';

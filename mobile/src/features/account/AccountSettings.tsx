@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '@/design/components/ListCard';
+import { ListRow } from '@/design/components/ListRow';
+import { Section } from '@/design/components/Section';
+import { useAccount } from '@/providers/account';
+import { AppLockRow } from '../app-lock/AppLockRow';
+import { SyncRow } from '../sync/SyncStatusViews';
+
+export function AccountSettings(): ReactNode {
+  const { t } = useTranslation('account');
+  const { email } = useAccount();
+  const router = useRouter();
+  return (
+    <Section title={t('settingsTitle')}>
+      <ListCard>
+        <ListRow
+          icon={ShieldCheck}
+          title={t('security.title')}
+          subtitle={email}
+          onPress={() => router.navigate('/account/security')}
+        />
+        <AppLockRow />
+        <SyncRow />
+      </ListCard>
+    </Section>
+  );
+}
+
+/** The last card of Settings. */
+export function AccountExitSettings(): ReactNode {
+  const { t } = useTranslation('account');
+  const router = useRouter();
+  return (
+    <ListCard>
+      <ListRow
+        icon={LogOut}
+        title={t('signOut.action')}
+        onPress={() => router.navigate('/account/sign-out')}
+      />
+      <ListRow
+        icon={UserRoundX}
+        accent="error"
+        title={t('deletion.title')}
+        onPress={() => router.navigate('/account/delete')}
+      />
+    </ListCard>
+  );
+}

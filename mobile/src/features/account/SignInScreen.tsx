@@ -1,0 +1,79 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useRouter } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { Button } from '@/design/components/Button';
+import { Card } from '@/design/components/Card';
+import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { currentPasswordSchema, emailSchema } from '@/domain/credentials';
+import { useServices } from '@/providers/services';
+import { useSignIn, useSignInWithPasskey } from '@/queries/auth';
+import { useGoBack } from '../navigation/useGoBack';
+import { EmailField, PasswordField } from './CredentialFields';
+import { FormIntro } from './FormIntro';
+import { RequestErrorBanner } from './RequestErrorBanner';
+import { useExclusiveRequest } from './useExclusiveRequest';
+
+const signInSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const { passkeys } = useServices();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { runRequest, error } = useExclusiveRequest();
+  const signIn = useSignIn();
+  const signInWithPasskey = useSignInWithPasskey();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: valibotResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submitForm = (): void => runRequest(handleSubmit((values) => signIn.mutateAsync(values)));
+
+  return (
+    <ScrollScreen
+      onBack={goBack}
+      footer={
+        <>
+          <RequestErrorBanner error={error} />
+          <Button label={t('signIn.action')} loading={signIn.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <FormIntro icon={BookOpen} title={t('signIn.title')} message={t('signIn.message')} />
+      <Card>
+        <EmailField
+          control={control}
+          name="email"
+          label={t('fields.email')}
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('fields.password')}
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
+        <Button
+          label={t('signIn.forgotPassword')}
+          variant="text"
+          onPress={() => router.navigate('/reset-password')}
+        />
+      </Card>
+      {passkeys.isSupported && (
+        <Button
+          label={t('signIn.withPasskey')}
+          icon={FingerprintPattern}
+          variant="secondary"
+          loading={signInWithPasskey.isPending}
+          onPress={() => runRequest(signInWithPasskey.mutateAsync)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

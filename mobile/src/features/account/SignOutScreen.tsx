@@ -1,0 +1,60 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/design/components/Banner';
+import { Button } from '@/design/components/Button';
+import { ListCard } from '@/design/components/ListCard';
+import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { SwitchRow } from '@/design/components/SwitchRow';
+import { useSignOut } from '@/queries/auth';
+import { useUnsyncedData } from '@/queries/sync';
+import { useGoBack } from '../navigation/useGoBack';
+import { FormIntro } from './FormIntro';
+import { RequestErrorBanner } from './RequestErrorBanner';
+import { useDiaryRemoval } from './useDiaryRemoval';
+
+export function SignOutScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const { describeLoss, confirmRemoval } = useDiaryRemoval();
+  const signOut = useSignOut();
+  const { data: unsyncedData = null, isPending } = useUnsyncedData();
+  const [shouldRemoveDiary, setShouldRemoveDiary] = useState(false);
+  const hasLoss = unsyncedData === null || Object.values(unsyncedData).some((count) => count > 0);
+
+  async function confirmSignOut(): Promise<void> {
+    if (!shouldRemoveDiary || (await confirmRemoval(describeLoss(unsyncedData))))
+      signOut.mutate({ shouldRemoveDiary });
+  }
+
+  return (
+    <ScrollScreen
+      onBack={useGoBack()}
+      footer={
+        <>
+          <RequestErrorBanner error={signOut.error} />
+          <Button
+            label={t(shouldRemoveDiary ? 'signOut.actionWithRemoval' : 'signOut.action')}
+            variant={shouldRemoveDiary ? 'destructive' : 'primary'}
+            loading={signOut.isPending}
+            onPress={() => void confirmSignOut()}
+          />
+        </>
+      }
+    >
+      <FormIntro icon={LogOut} title={t('signOut.title')} message={t('signOut.message')} />
+      <ListCard>
+        <SwitchRow
+          title={t('signOut.removeDiary')}
+          subtitle={t('signOut.removeDiaryHint')}
+          value={shouldRemoveDiary}
+          disabled={isPending}
+          onChange={setShouldRemoveDiary}
+        />
+      </ListCard>
+      {shouldRemoveDiary && (
+        <Banner accent={hasLoss ? 'error' : 'primary'} message={describeLoss(unsyncedData)} />
+      )}
+    </ScrollScreen>
+  );
+}
