@@ -1,0 +1,3 @@
+import { ExportScreen } from '@/features/export/ExportScreen';
+
+export default ExportScreen;
