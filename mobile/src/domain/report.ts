@@ -26,16 +26,17 @@ export interface RangeAnchors {
   firstEntryDate: LocalDate | null;
 }
 
-/** Returns null for `sinceAppointment` without a past appointment. */
-export function getPresetRange(preset: RangePreset, anchors: RangeAnchors): DateRange | null {
+/** Without a past appointment, `sinceAppointment` equals `all`. */
+export function getPresetRange(preset: RangePreset, anchors: RangeAnchors): DateRange {
   const { today, lastAppointmentDate, firstEntryDate } = anchors;
-  const startDate = {
-    sinceAppointment: lastAppointmentDate,
+  const diaryStartDate = firstEntryDate !== null && firstEntryDate < today ? firstEntryDate : today;
+  const startDates = {
+    sinceAppointment: lastAppointmentDate ?? diaryStartDate,
     last30Days: addDays(today, -29),
     last3Months: addMonths(today, -3),
-    all: firstEntryDate !== null && firstEntryDate < today ? firstEntryDate : today,
-  }[preset];
-  return startDate === null ? null : { startDate, endDate: today };
+    all: diaryStartDate,
+  };
+  return { startDate: startDates[preset], endDate: today };
 }
 
 export interface ReportRequest {

@@ -1,3 +1,70 @@
 import type { Catalog } from '../en';
 
-export const practiceCatalog: Catalog['practice'] = {};
+export const practiceCatalog: Catalog['practice'] = {
+  showMore: 'Mehr anzeigen',
+  overview: {
+    sinceAppointment: 'Seit deinem letzten Termin am {{date}}',
+    sinceStart: 'Bisher festgehalten',
+    weight: 'Gewicht',
+    injections_one: 'Injektion',
+    injections_other: 'Injektionen',
+    checkIns_one: 'Check-in',
+    checkIns_other: 'Check-ins',
+    createReport: 'PDF-Bericht erstellen',
+  },
+  home: {
+    onDate: 'Termin am {{date}}',
+    today: 'Termin heute um {{time}}',
+    openQuestions_zero: 'Keine offenen Fragen',
+    openQuestions_one: '{{count}} offene Frage',
+    openQuestions_other: '{{count}} offene Fragen',
+  },
+  appointments: {
+    title: 'Termine',
+    upcoming: 'Demnächst',
+    past: 'Vergangen',
+    emptyTitle: 'Noch keine Termine',
+    emptyMessage: 'Trag deine Termine ein, dann umfasst dein Bericht genau die Zeit seit dem letzten.',
+  },
+  appointment: {
+    next: 'Nächster Termin',
+    none: 'Kein Termin geplant',
+    addNext: 'Trag deinen nächsten Termin ein',
+    newTitle: 'Termin eintragen',
+    editTitle: 'Termin bearbeiten',
+    practiceName: 'Praxis (optional)',
+    pastHint: 'Du kannst auch vergangene Termine eintragen. Dein Bericht beginnt dann beim letzten.',
+    saved: 'Termin gespeichert',
+    deleteTitle: 'Diesen Termin löschen?',
+    deleteMessage: 'Er verschwindet nur aus deinem Tagebuch. Deine Praxis erfährt davon nichts.',
+  },
+  questions: {
+    title: 'Meine Fragen',
+    add: 'Frage',
+    empty: {
+      open: {
+        title: 'Keine offenen Fragen',
+        message: 'Notiere eine Frage, sobald sie dir einfällt. Dann hast du sie beim Termin dabei.',
+      },
+      answered: {
+        title: 'Noch nichts beantwortet',
+        message: 'Hake eine Frage beim Termin ab und notiere die Antwort.',
+      },
+    },
+  },
+  question: {
+    newTitle: 'Frage notieren',
+    editTitle: 'Frage bearbeiten',
+    text: 'Frage',
+    placeholder: 'Was möchtest du deine Praxis fragen?',
+    reportHint: 'Offene Fragen stehen in deinem PDF-Bericht, mit Platz für die Antwort.',
+    status: 'Status',
+    statuses: { open: 'Offen', answered: 'Beantwortet' },
+    answeredLabel: 'Beantwortet: {{text}}',
+    answer: 'Antwort',
+    answerPlaceholder: 'Was hat deine Praxis gesagt?',
+    saved: 'Frage gespeichert',
+    deleteTitle: 'Diese Frage löschen?',
+    deleteMessage: 'Die Antwort dazu wird ebenfalls gelöscht.',
+  },
+};

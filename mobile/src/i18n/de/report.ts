@@ -18,7 +18,6 @@ export const reportCatalog: Catalog['report'] = {
   },
   from: 'Von',
   to: 'Bis',
-  invalidRange: 'Der Anfang darf nicht nach dem Ende liegen.',
   dateRange: '{{start}} bis {{end}}',
   dayCount_one: '{{count}} Tag',
   dayCount_other: '{{count}} Tage',

@@ -15,7 +15,6 @@ export const reportCatalog = {
   },
   from: 'From',
   to: 'To',
-  invalidRange: 'The start must not be after the end.',
   dateRange: '{{start}} to {{end}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',

@@ -9,7 +9,7 @@ import { createEmptySection, createHeading } from './table';
 import { measureText } from './textLayout';
 
 const PLOT_WIDTH = CONTENT_WIDTH - 36;
-const PLOT_HEIGHT = 124;
+const PLOT_HEIGHT = 132;
 const LANE_HEIGHT = 16;
 const AXIS_HEIGHT = 21;
 const MIN_LABEL_X = 20;

@@ -13,6 +13,7 @@ import {
   createParagraph,
   createSpacer,
   drawElement,
+  drawText,
   overlayBlocks,
   stackBlocks,
   textStyles,
@@ -22,7 +23,8 @@ import { createHeading, createTable, EMPTY_CELL } from './table';
 
 const DATE_WIDTH = 84;
 const WEIGHT_GROUP_COUNT = 3;
-const WEIGHT_ROWS_PER_PAGE = 37;
+/** Two blocks fill a page. */
+const WEIGHT_ROWS_PER_BLOCK = 18;
 const PHOTOS_PER_ROW = 3;
 const PHOTO_GAP = 10;
 const PHOTO_HEIGHT = 196;
@@ -82,32 +84,35 @@ function createCheckInTable(checkIns: CheckIn[], { injections }: Report, locale:
   return createTable(createHeading(t('sections.checkIns'), t('pdf.scaleLegend')), columns, rows);
 }
 
-/** Sets each page's entries in three groups of columns, each read from top to bottom. */
+/** Sets the entries in blocks of three column groups, each read from top to bottom. */
 function createWeightTable(entries: WeightEntry[], unit: WeightUnit, locale: ReportLocale): Section {
   const { t, formatTime, formatWeight } = locale;
   const columns = range(WEIGHT_GROUP_COUNT).flatMap((groupIndex) => [
     { title: t('common:date'), width: 58 },
-    { title: t('common:time'), width: 50 },
-    { title: t('sections.weight'), width: groupIndex < WEIGHT_GROUP_COUNT - 1 ? 72 : 47 },
+    { title: t('common:time'), width: 52 },
+    { title: t('sections.weight'), width: groupIndex < WEIGHT_GROUP_COUNT - 1 ? 70 : 45 },
   ]);
-  const rows = splitIntoChunks(entries, WEIGHT_GROUP_COUNT * WEIGHT_ROWS_PER_PAGE).flatMap((pageEntries) => {
-    const rowCount = Math.ceil(pageEntries.length / WEIGHT_GROUP_COUNT);
-    return range(rowCount).map((rowIndex) => ({
-      cells: pageEntries
-        .filter((_, index) => index % rowCount === rowIndex)
-        .flatMap(({ measuredAt, weightKg }) => [
-          formatEntryDate(measuredAt, locale),
-          formatTime(measuredAt),
-          formatWeight(weightKg, unit),
-        ]),
-    }));
-  });
+  const rows = splitIntoChunks(entries, WEIGHT_GROUP_COUNT * WEIGHT_ROWS_PER_BLOCK).flatMap(
+    (blockEntries) => {
+      const rowCount = Math.ceil(blockEntries.length / WEIGHT_GROUP_COUNT);
+      return range(rowCount).map((rowIndex) => ({
+        cells: blockEntries
+          .filter((_, index) => index % rowCount === rowIndex)
+          .flatMap(({ measuredAt, weightKg }) => [
+            formatEntryDate(measuredAt, locale),
+            formatTime(measuredAt),
+            { svg: drawText(formatWeight(weightKg, unit), 0, textStyles.bodyBold.size, textStyles.bodyBold) },
+          ]),
+      }));
+    },
+  );
   const table = createTable(
     createHeading(t('pdf.weights'), t('entryCount', { count: entries.length })),
     columns,
     rows,
   );
-  return { ...table, rows: splitIntoChunks(table.rows, WEIGHT_ROWS_PER_PAGE).map(stackBlocks) };
+  const blocks = splitIntoChunks(table.rows, WEIGHT_ROWS_PER_BLOCK);
+  return { ...table, rows: blocks.map((blockRows) => stackBlocks([...blockRows, createSpacer(16)])) };
 }
 
 function createWeightNoteTable(entries: WeightEntry[], locale: ReportLocale): Section {

@@ -48,13 +48,7 @@ function createTitleHeader(report: Report, locale: ReportLocale): Block {
   const height = 26 + name.height + 8;
   const elements = [
     drawText(t('pdf.title'), 0, 19, textStyles.title),
-    drawText(
-      formatRange(report.range, locale),
-      CONTENT_WIDTH,
-      21,
-      { ...textStyles.body, isBold: true },
-      'end',
-    ),
+    drawText(formatRange(report.range, locale), CONTENT_WIDTH, 21, textStyles.bodyBold, 'end'),
     name.svg,
     drawText(occasion, CONTENT_WIDTH, 35, textStyles.note, 'end'),
     drawRule(height, colors.primary, 1.5),

@@ -13,7 +13,10 @@ export function formatRange({ startDate, endDate }: DateRange, { t, formatDate }
   return t('dateRange', { start: formatDate(startDate, 'numeric'), end: formatDate(endDate, 'numeric') });
 }
 
-export function formatEntryDate(timestamp: Timestamp, { formatDate, timeZone }: ReportLocale): string {
+export function formatEntryDate(
+  timestamp: Timestamp,
+  { formatDate, timeZone }: Omit<ReportLocale, 't'>,
+): string {
   return formatDate(toLocalDate(timestamp, timeZone), 'numeric');
 }
 

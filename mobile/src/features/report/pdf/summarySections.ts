@@ -45,10 +45,7 @@ function createQuestionSection(questions: string[], { t }: ReportLocale): Sectio
   if (questions.length === 0) return createEmptySection(t('pdf.questions'), t('pdf.noQuestions'));
 
   const rows = questions.map((question, index) => {
-    const number = drawText(`${index + 1}.`, 0, 4 + textStyles.body.size, {
-      ...textStyles.body,
-      isBold: true,
-    });
+    const number = drawText(`${index + 1}.`, 0, 4 + textStyles.body.size, textStyles.bodyBold);
     const text = createParagraph(
       question,
       CONTENT_WIDTH - QUESTION_INDENT,

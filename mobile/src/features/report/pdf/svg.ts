@@ -19,6 +19,7 @@ export const textStyles = {
   figure: { size: 13.5, isBold: true, color: colors.text },
   heading: { size: 11, isBold: true, color: colors.primary },
   body: { size: 9, color: colors.text },
+  bodyBold: { size: 9, isBold: true, color: colors.text },
   note: { size: 8.5, color: colors.secondaryText },
   columnTitle: { size: 8, isBold: true, color: colors.secondaryText },
   bandLabel: { size: 8, isBold: true, color: colors.text },

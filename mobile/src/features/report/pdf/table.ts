@@ -65,7 +65,7 @@ function createRow(
   return { height, svg: content.svg + noteBlock.svg + drawRule(height, ruleColor) };
 }
 
-/** The columns' widths must add up to `CONTENT_WIDTH`. */
+/** The columns' widths must not add up to more than `CONTENT_WIDTH`. */
 export function createTable(heading: Block, columns: TableColumn[], rows: TableRow[]): Section {
   const titles = { cells: columns.map(({ title }) => title) };
   return {

@@ -7,6 +7,7 @@ export interface Font {
 const GLYPH_WIDTHS_EM: [RegExp, number][] = [
   [/[ijlI.,:;!|'’·\s]/, 0.28],
   [/[frt()[\]"-]/, 0.36],
+  [/[/\\*]/, 0.43],
   [/[mwMW@%&…—ÆæŒœ]/, 1.02],
   [/[A-ZÀ-Þ©®]/, 0.78],
   [/[a-z0-9à-ÿ]/, 0.575],

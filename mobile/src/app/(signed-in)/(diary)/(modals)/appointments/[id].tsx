@@ -1,0 +1,3 @@
+import { EditAppointmentScreen } from '@/features/appointments/AppointmentForm';
+
+export default EditAppointmentScreen;

@@ -1,0 +1,3 @@
+import { NewAppointmentScreen } from '@/features/appointments/AppointmentForm';
+
+export default NewAppointmentScreen;

@@ -1,0 +1,3 @@
+import { EditQuestionScreen } from '@/features/questions/QuestionForm';
+
+export default EditQuestionScreen;

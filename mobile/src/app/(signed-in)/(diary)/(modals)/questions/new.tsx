@@ -1,0 +1,3 @@
+import { NewQuestionScreen } from '@/features/questions/QuestionForm';
+
+export default NewQuestionScreen;

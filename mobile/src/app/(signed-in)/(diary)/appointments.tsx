@@ -1,0 +1,3 @@
+import { AppointmentsScreen } from '@/features/appointments/AppointmentsScreen';
+
+export default AppointmentsScreen;
