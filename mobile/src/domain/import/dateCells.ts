@@ -1,5 +1,6 @@
-import { isLocalDate, MINUTE_MS, toTimestamp, type LocalDate, type Timestamp } from '../dates';
+import { DAY_MS, isLocalDate, MINUTE_MS, toTimestamp, type LocalDate, type Timestamp } from '../dates';
 import { combineDateAndTime } from '../timeZones';
+import { parseDecimal } from '../units';
 import type { DateOrder } from './csvTypes';
 
 export interface DateCell {
@@ -36,6 +37,8 @@ const WEEKDAY_PATTERN = /^(?:mo|tu|we|th|fr|sa|su|di|mi|do|so)[a-z]{0,8}\.?,? /;
 const TIME_PREFIX_PATTERN = /^(?:t|,? (?:at |um |- )?)/;
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.](\d{2})(?::\d{2}(?:[.,]\d+)?)?)? ?(uhr|h|[ap]\.?m\.?)? ?(z|utc|gmt)?(?:([+-])(\d{1,2}):?(\d{2})?)?$/;
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
+const SPREADSHEET_EPOCH_MS = Date.parse('1899-12-30');
 const DEFAULT_TIME = '12:00';
 
 function toNumericPart(part: string): string {
@@ -43,7 +46,17 @@ function toNumericPart(part: string): string {
   return String(MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(part))) + 1);
 }
 
+/** Reads a date that a spreadsheet saved as a day number, with the time as its fraction. */
+function parseSerialDate(cell: string): DateCell {
+  const dayCount = parseDecimal(cell);
+  // The added second keeps a rounded fraction from falling into the minute before.
+  const wallClock = toTimestamp(SPREADSHEET_EPOCH_MS + dayCount * DAY_MS + 1000);
+  const timeText = Number.isInteger(dayCount) ? '' : wallClock.slice(11, 16);
+  return { parts: wallClock.slice(0, 10).split('-'), dateOrder: 'ymd', timeText };
+}
+
 export function parseDateCell(cell: string): DateCell | null {
+  if (SERIAL_DATE_PATTERN.test(cell)) return parseSerialDate(cell);
   const text = cell.toLowerCase().replace(/\s+/g, ' ').replace(WEEKDAY_PATTERN, '');
   for (const [pattern, dateOrder] of DATE_PATTERNS) {
     const match = pattern.exec(text);

@@ -47,7 +47,10 @@ export function parseMedicationCell(cell: string): { name: string; dose: string 
   return { name: isName ? name : '', dose: match?.[1] ?? '' };
 }
 
-/** Names that differ only in case, spacing or a trademark sign get the same key. */
+/** Names that differ only in case, spacing, a final full stop or a trademark sign get the same key. */
 export function toMedicationKey(name: string): string {
-  return name.toLowerCase().replace(/[\s®™]/g, '');
+  return name
+    .replace(/[\s®™]|\.$/g, '')
+    .normalize('NFKC')
+    .toLowerCase();
 }

@@ -27,11 +27,14 @@ export interface RowContext {
   timeZone: string;
 }
 
+const VERBATIM_ROLES: ColumnRole[] = ['medication', 'dose', 'note', 'injectionNote'];
 const EMPTY_CELL_PATTERN = /^([-–—]+|#?n\/a|#nv|na|nan|null|none|k\. ?a\.)$/i;
 
 export function getCell(row: CsvRow, role: ColumnRole, table: CsvTable): string {
   const cell = row.cells[table.columnIndexes[role] ?? -1] ?? '';
-  return EMPTY_CELL_PATTERN.test(cell) ? '' : cell;
+  if (EMPTY_CELL_PATTERN.test(cell)) return '';
+  // NFKC turns full-width digits and special spaces into plain ones.
+  return VERBATIM_ROLES.includes(role) ? cell : cell.normalize('NFKC');
 }
 
 export function getColumnName(role: ColumnRole, table: CsvTable): string {

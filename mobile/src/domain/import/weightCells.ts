@@ -13,7 +13,7 @@ const UNIT_NAMES: [MassUnit, string[]][] = [
 const GRAMS_PER_KG = 1000;
 const POUNDS_PER_STONE = 14;
 
-const WEIGHT_PATTERN = /^([\d.,' ]*)([a-z]*)$/i;
+const WEIGHT_PATTERN = /^([\d.,' ]*(?:e\+?\d+)?)([a-z]*)$/i;
 const THOUSANDS_SEPARATOR_PATTERN = /^(\d{2,3})[.,' ](?=\d{3}\b)/;
 const UNIT_COMMENT_PATTERN = /(?:\b(?:units?|einheit(?:en)?|in)\W{1,4}|[([])([a-z]+)/gi;
 
@@ -41,12 +41,12 @@ export function isNumberWithoutUnit(cell: string): boolean {
   return !Number.isNaN(parseDecimal(cell));
 }
 
-function parseAmountAsKg(amount: string, unit: MassUnit): number {
-  if (unit === 'g') {
-    return convertToKg(parseDecimal(amount.replace(THOUSANDS_SEPARATOR_PATTERN, '$1')) / GRAMS_PER_KG, 'kg');
-  }
-  if (unit === 'st') return convertToKg(parseDecimal(amount) * POUNDS_PER_STONE, 'lb');
-  return convertToKg(parseDecimal(amount), unit);
+function parseAmountAsKg(text: string, unit: MassUnit): number {
+  const [mantissa = '', exponent] = text.split(/e/i);
+  const digits = unit === 'g' && !exponent ? mantissa.replace(THOUSANDS_SEPARATOR_PATTERN, '$1') : mantissa;
+  const amount = parseDecimal(digits) * 10 ** Number(exponent ?? 0);
+  if (unit === 'g') return convertToKg(amount / GRAMS_PER_KG, 'kg');
+  return unit === 'st' ? convertToKg(amount * POUNDS_PER_STONE, 'lb') : convertToKg(amount, unit);
 }
 
 /** Returns kilograms. A unit in the cell takes precedence over `columnUnit`. */

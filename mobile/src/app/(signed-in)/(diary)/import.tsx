@@ -1,0 +1,3 @@
+import { ImportScreen } from '@/features/import/ImportScreen';
+
+export default ImportScreen;

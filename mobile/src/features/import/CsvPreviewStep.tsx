@@ -1,0 +1,156 @@
+import Syringe from 'lucide-react-native/icons/syringe';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ImportedIds } from '@/db/repositories/csvImport';
+import { AppText } from '@/design/components/AppText';
+import { Banner } from '@/design/components/Banner';
+import { Button } from '@/design/components/Button';
+import { Card } from '@/design/components/Card';
+import { Chip } from '@/design/components/Chip';
+import { Footnote } from '@/design/components/Footnote';
+import { Row } from '@/design/components/Layout';
+import { ListCard } from '@/design/components/ListCard';
+import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { Section } from '@/design/components/Section';
+import { SwitchRow } from '@/design/components/SwitchRow';
+import { useToast } from '@/design/components/ToastProvider';
+import type { CsvContent, CsvOptions } from '@/domain/import/csvTypes';
+import type { ImportPlan } from '@/domain/import/importPlan';
+import { TaskProgress } from '@/features/export/TaskProgress';
+import { useProgress } from '@/features/export/useProgress';
+import { useSingleFlight } from '@/features/export/useSingleFlight';
+import { useWriteErrorToast } from '@/features/forms/useWriteErrorToast';
+import { useLocale } from '@/providers/LocaleProvider';
+import { useSaveImport, useUndoImport } from '@/queries/csvImport';
+import { useMedications } from '@/queries/medications';
+import { CsvOmissions } from './CsvOmissions';
+import { CsvSummaryCard } from './CsvSummaryCard';
+import { ResultStep } from './ImportSteps';
+
+interface Props {
+  title: string;
+  onBack: () => void;
+  fileName: string;
+  content: CsvContent;
+  plan: ImportPlan;
+  options: CsvOptions;
+  onAnswer: (answers: CsvOptions) => void;
+}
+
+const MAX_LISTED_MEDICATION_COUNT = 20;
+
+function MedicationQuestion({ options, onAnswer }: Pick<Props, 'options' | 'onAnswer'>): ReactNode {
+  const { t } = useTranslation('import');
+  const names = new Set(useMedications().data?.map(({ name }) => name));
+  return (
+    <Card>
+      <AppText variant="bodyStrong">{t('questions.medicationTitle')}</AppText>
+      <Row role="radiogroup" aria-label={t('questions.medicationTitle')} gap="sm" wrap>
+        {[...names, undefined].map((name) => (
+          <Chip
+            key={name ?? ''}
+            role="radio"
+            accent="injection"
+            label={name ?? t('questions.noMedication')}
+            selected={options.medicationName === name}
+            onPress={() => onAnswer({ medicationName: name })}
+          />
+        ))}
+      </Row>
+      <Footnote text={t('questions.medicationMessage')} />
+    </Card>
+  );
+}
+
+export function CsvPreviewStep({
+  fileName,
+  content,
+  plan,
+  options,
+  onAnswer,
+  ...screenProps
+}: Props): ReactNode {
+  const { t } = useTranslation('import');
+  const { timeZone } = useLocale();
+  const showToast = useToast();
+  const showWriteError = useWriteErrorToast();
+  const runOnce = useSingleFlight();
+  const [progress, onProgress] = useProgress();
+  const [currentNames, setCurrentNames] = useState<string[]>([]);
+  const importMutation = useSaveImport();
+  const undoMutation = useUndoImport();
+  const entryCount = plan.weights.length + plan.injections.length;
+
+  function startImport(): void {
+    runOnce(() =>
+      importMutation.mutateAsync({ content, currentMedicationNames: currentNames, timeZone, onProgress }),
+    );
+  }
+
+  async function revertImport(ids: ImportedIds): Promise<void> {
+    await undoMutation.mutateAsync(ids);
+    importMutation.reset();
+    showToast({ message: t('result.undone') });
+  }
+
+  const importedIds = importMutation.data;
+  if (importedIds) {
+    const count = importedIds.weight_entry.length + importedIds.injection_log.length;
+    return (
+      <ResultStep
+        title={screenProps.title}
+        heading={t('result.title', { count })}
+        message={t('result.message')}
+      >
+        <Button
+          label={t('result.undo')}
+          variant="text"
+          loading={undoMutation.isPending}
+          onPress={() => runOnce(() => revertImport(importedIds).catch(showWriteError))}
+        />
+      </ResultStep>
+    );
+  }
+
+  const footer = importMutation.isPending ? (
+    <TaskProgress label={t('preview.importing')} progress={progress} />
+  ) : (
+    <>
+      {importMutation.isError && <Banner accent="error" message={t('preview.failed')} />}
+      {entryCount > 0 ? (
+        <Button label={t('preview.confirm', { count: entryCount })} onPress={startImport} />
+      ) : (
+        <Banner message={t('preview.nothingNew')} />
+      )}
+    </>
+  );
+
+  return (
+    <ScrollScreen {...screenProps} footer={footer}>
+      <CsvSummaryCard fileName={fileName} content={content} plan={plan} />
+      {content.lacksMedicationColumn && <MedicationQuestion options={options} onAnswer={onAnswer} />}
+      {plan.newMedications.length > 0 && (
+        <Section title={t('preview.newMedications')}>
+          <ListCard>
+            {plan.newMedications.slice(0, MAX_LISTED_MEDICATION_COUNT).map(({ name }) => (
+              <SwitchRow
+                key={name}
+                icon={Syringe}
+                accent="injection"
+                title={t('preview.isCurrent', { name })}
+                subtitle={t(currentNames.includes(name) ? 'preview.currentHint' : 'preview.archivedHint')}
+                value={currentNames.includes(name)}
+                onChange={(isCurrent) =>
+                  setCurrentNames(
+                    isCurrent ? [...currentNames, name] : currentNames.filter((other) => other !== name),
+                  )
+                }
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <CsvOmissions content={content} />
+    </ScrollScreen>
+  );
+}
