@@ -1,6 +1,12 @@
+import * as v from 'valibot';
+import type { Timestamp } from './dates';
 import type { PhotoData, Stored } from './entities';
+import { entryDateSchema, localTimeSchema } from './fieldSchemas';
+import { isFutureEntryTime } from './limits';
+import { combineDateAndTime } from './timeZones';
 
-export type StorageMode = 'device' | 'cloud';
+export const STORAGE_MODES = ['device', 'cloud'] as const;
+export type StorageMode = (typeof STORAGE_MODES)[number];
 export type UploadState = 'none' | 'pending' | 'uploaded' | 'failed';
 
 export interface Photo extends Stored<PhotoData> {
@@ -24,4 +30,27 @@ export function isJpeg(bytes: Uint8Array): boolean {
 /** The name of a new file. A file keeps its name when its photo gets a new ID, so read it from `localUri`. */
 export function createPhotoFileName(photoId: string): string {
   return `${photoId}.jpg`;
+}
+
+/** Identifies a photo on this phone, also across its download and the new ID after a move to the device. */
+export function getPhotoFileName({ id, localUri }: Pick<Photo, 'id' | 'localUri'>): string {
+  return localUri ?? createPhotoFileName(id);
+}
+
+/** `moving`: on its way to device-only. `remote`: the phone that has the file has not uploaded it yet. */
+export type PhotoStatus = 'device' | 'moving' | 'remote' | Exclude<UploadState, 'none'>;
+
+export function getPhotoStatus({ isMovingToDevice, localUri, uploadState }: Photo): PhotoStatus {
+  if (isMovingToDevice) return 'moving';
+  if (uploadState === 'none') return 'device';
+  return uploadState === 'pending' && localUri === null ? 'remote' : uploadState;
+}
+
+/** Reads EXIF's `YYYY:MM:DD HH:mm:ss` as local time. Returns null for a time that no entry may have. */
+export function parseExifTime(exifTime: string | null, timeZone: string, now: Timestamp): Timestamp | null {
+  const date = exifTime?.slice(0, 10).replaceAll(':', '-');
+  const time = exifTime?.slice(11, 16);
+  if (!v.is(entryDateSchema, date) || !v.is(localTimeSchema, time)) return null;
+  const takenAt = combineDateAndTime(date, time, timeZone);
+  return isFutureEntryTime(takenAt, now) ? null : takenAt;
 }

@@ -1,6 +1,6 @@
 import { Semaphore } from 'async-mutex';
 import { markFileObsolete, updatePhotoStorage } from '@/db/repositories/photos';
-import { createPhotoFileName, type Photo } from '@/domain/photos';
+import { getPhotoFileName, type Photo } from '@/domain/photos';
 import type { SyncContext } from './syncContext';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
@@ -28,7 +28,7 @@ export function createPhotoFileLoader({ apis, database, onChange, photoFiles }: 
   }
 
   return async ({ id, localUri, remoteKey }) => {
-    const fileName = localUri ?? createPhotoFileName(id);
+    const fileName = getPhotoFileName({ id, localUri });
     if ((await photoFiles.getFileSize(fileName)) === null) {
       if (remoteKey === null) return null;
       await downloadFile(remoteKey, fileName);

@@ -1,7 +1,7 @@
 import { and, desc, eq, isNotNull, notInArray, type SQL } from 'drizzle-orm';
 import type { Timestamp } from '@/domain/dates';
 import type { PhotoData } from '@/domain/entities';
-import type { Photo, StorageMode } from '@/domain/photos';
+import { getPhotoFileName, type Photo, type StorageMode } from '@/domain/photos';
 import { isInList, upsertRows } from '../bulkStatements';
 import type { Database } from '../database';
 import { calculateUpdateTime, queueVersions } from '../recordVersions';
@@ -24,6 +24,16 @@ export function listPhotosById(database: Database, ids: string[]): Promise<Photo
 
 export async function findPhoto(database: Database, id: string): Promise<Photo | null> {
   return (await database.select().from(photos).where(eq(photos.id, id)).get()) ?? null;
+}
+
+/** Returns the current ID of `photo`, which changes when its move to the device completes. */
+export async function resolvePhotoId(database: Database, photo: Photo): Promise<string> {
+  const row = await database
+    .select()
+    .from(photos)
+    .where(eq(photos.localUri, getPhotoFileName(photo)))
+    .get();
+  return row?.id ?? photo.id;
 }
 
 function hasNoPendingChange(database: Database): SQL {
@@ -69,6 +79,13 @@ export async function updatePhotoStorage(
     .where(eq(photos.id, id))
     .returning({ id: photos.id });
   return rows.length > 0;
+}
+
+export async function retryFailedUploads(database: Database): Promise<void> {
+  await database
+    .update(photos)
+    .set({ uploadState: 'pending', uploadErrorCode: null })
+    .where(eq(photos.uploadState, 'failed'));
 }
 
 /** With `newId`, no record of the old ID that a later pull delivers can affect the photo. */

@@ -1,1 +1,84 @@
-export const photosCatalog = {};
+export const photosCatalog = {
+  newTitle: 'Add photo',
+  editTitle: 'Edit photo',
+  photoOf: 'Photo of {{date}}',
+  caption: 'Caption (optional)',
+  saved: 'Photo saved',
+  metadataFootnote: 'Location and camera data are removed from the photo.',
+  importFailed:
+    'The photo could not be saved. Check that your phone has free storage, or choose another image.',
+  empty: {
+    title: 'No photos yet',
+    message: 'Keep track of changes. For each photo you decide whether it stays only on this device.',
+    action: 'Add your first photo',
+  },
+  source: {
+    camera: 'Camera',
+    gallery: 'Gallery',
+    preview: 'The selected photo',
+    required: 'Take a photo or choose one from the gallery.',
+    cameraDenied:
+      'Etappe may not use the camera. Allow it in the system settings, or choose a photo from the gallery.',
+    failed: 'No image could be opened. Check Etappe’s access to camera and photos, and try again.',
+  },
+  storage: {
+    label: 'Where to keep the photo',
+    device: {
+      title: 'Device only',
+      message: 'Never uploaded. It is lost if this device is lost, unless you have exported your data.',
+    },
+    cloud: { title: 'Cloud', message: 'Stored encrypted on our server in Germany, for all your phones.' },
+  },
+  statuses: {
+    device: 'Device only',
+    moving: 'Being removed from the cloud',
+    remote: 'Waiting for your other phone',
+    pending: 'Upload pending',
+    uploaded: 'Uploaded',
+    failed: 'Upload failed',
+  },
+  problems: {
+    notDownloaded: 'This photo is not on this phone yet. It loads as soon as the server can be reached.',
+    notUploaded: 'Open Etappe on the phone that has this photo, so that it can upload it.',
+    fileMissing: 'The file of this photo is missing or damaged.',
+  },
+  uploadFailed_one: '{{count}} photo could not be uploaded.',
+  uploadFailed_other: '{{count}} photos could not be uploaded.',
+  uploadErrors: {
+    photo_quota_exceeded: 'Your 1 GB of cloud storage is full. Delete cloud photos or make some device-only.',
+    photo_too_large: 'A photo may have at most 10 MB.',
+    photo_not_jpeg: 'The file is damaged.',
+    file_missing: 'The file is missing on this phone.',
+    other: 'The server had a problem, but nothing is lost.',
+  },
+  moveErrors: {
+    downloadFailed: 'This phone has to download the photo first. Check your connection and try again.',
+    fileMissing: 'This photo has not been uploaded yet. Change it on the phone that has it.',
+  },
+  deletion: {
+    title: 'Delete this photo?',
+    device: 'Etappe has no other copy. This cannot be undone.',
+    cloud: 'It is deleted from the server and from all your phones. This cannot be undone.',
+  },
+  viewer: {
+    newer: 'Newer photo',
+    older: 'Older photo',
+    zoom: 'Zoom in or out',
+    position: '{{position}} of {{total}}',
+    weightOnDate: '{{weight}} on {{date}}',
+  },
+  compare: {
+    title: 'Compare photos',
+    emptyTitle: 'Nothing to compare yet',
+    needsTwo: 'With two or more photos you can compare them side by side.',
+    layout: 'Layout',
+    sideBySide: 'Side by side',
+    slider: 'Slider',
+    divider: 'Divider between the photos',
+    left: 'Left photo',
+    right: 'Right photo',
+    noWeight: 'No weight logged',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+};

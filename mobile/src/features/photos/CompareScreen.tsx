@@ -1,0 +1,166 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Weight from 'lucide-react-native/icons/weight';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/design/components/AppText';
+import { Badge } from '@/design/components/Badge';
+import { EmptyState } from '@/design/components/EmptyState';
+import { Row } from '@/design/components/Layout';
+import { QueryState } from '@/design/components/QueryState';
+import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { SegmentedControl } from '@/design/components/SegmentedControl';
+import { Touchable } from '@/design/components/Touchable';
+import { createStylesHook } from '@/design/theme';
+import { radii, spacing } from '@/design/tokens';
+import type { Photo } from '@/domain/photos';
+import { getPhotoFileName } from '@/domain/photos';
+import { toLocalDate } from '@/domain/timeZones';
+import { useLocale } from '@/providers/LocaleProvider';
+import { useNearestWeightEntry, usePhotos } from '@/queries/photos';
+import { useProfile } from '@/queries/profile';
+import { useGoBack } from '../navigation/useGoBack';
+import { CompareSlider } from './CompareSlider';
+import { PhotoFrame } from './PhotoFrame';
+import { PhotoImage } from './PhotoImage';
+import { PhotosIllustration } from './PhotosIllustration';
+import { PhotoStrip } from './PhotoStrip';
+import { useComparison } from './useComparison';
+
+const SIDES = ['left', 'right'] as const;
+const LAYOUTS = ['sideBySide', 'slider'] as const;
+type Side = (typeof SIDES)[number];
+
+interface SideTabProps {
+  side: Side;
+  photo: Photo;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+/** Names one side's photo, and makes the strip below choose for that side. */
+function SideTab({ side, photo, isActive, onPress }: SideTabProps): ReactNode {
+  const { t } = useTranslation('photos');
+  const styles = useStyles();
+  const { formatDate, formatWeight, timeZone } = useLocale();
+  const { weightUnit } = useProfile();
+  const { data: weightEntry } = useNearestWeightEntry(photo.takenAt);
+  const date = formatDate(toLocalDate(photo.takenAt, timeZone), 'shortDayMonthYear');
+  const weight = weightEntry ? formatWeight(weightEntry.weightKg, weightUnit) : t('compare.noWeight');
+  return (
+    <Touchable
+      role="tab"
+      label={`${t(`compare.${side}`)}, ${date}, ${weight}`}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.sideTab, isActive && styles.activeSideTab]}
+    >
+      <AppText variant="label" align="center">
+        {date}
+      </AppText>
+      <AppText variant="caption" color="secondaryText" align="center">
+        {weight}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** `photos` is oldest first. */
+function PhotoComparison({
+  photos,
+  defaultPhotos,
+}: {
+  photos: Photo[];
+  defaultPhotos: Record<Side, Photo>;
+}): ReactNode {
+  const { t } = useTranslation('photos');
+  const styles = useStyles();
+  const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('sideBySide');
+  const [activeSide, setActiveSide] = useState<Side>('left');
+  const [fileNames, setFileNames] = useState<Partial<Record<Side, string>>>({});
+  const getPhoto = (side: Side): Photo =>
+    photos.find((photo) => getPhotoFileName(photo) === fileNames[side]) ?? defaultPhotos[side];
+  const { duration, weightChange } = useComparison(getPhoto('left'), getPhoto('right'));
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('compare.layout')}
+        options={LAYOUTS.map((value) => ({ value, label: t(`compare.${value}`) }))}
+        value={layout}
+        onChange={setLayout}
+      />
+      <Row gap="sm" justify="center" wrap>
+        <Badge icon={CalendarDays} accent="photo" label={duration} />
+        {weightChange !== null && <Badge icon={Weight} label={weightChange} />}
+      </Row>
+      {layout === 'slider' ? (
+        <CompareSlider leftPhoto={getPhoto('left')} rightPhoto={getPhoto('right')} />
+      ) : (
+        <Row gap="sm">
+          {SIDES.map((side) => (
+            <PhotoFrame key={side} style={styles.sideFrame}>
+              <PhotoImage photo={getPhoto(side)} size="full" />
+            </PhotoFrame>
+          ))}
+        </Row>
+      )}
+      <Row role="tablist" gap="sm" align="stretch">
+        {SIDES.map((side) => (
+          <SideTab
+            key={side}
+            side={side}
+            photo={getPhoto(side)}
+            isActive={side === activeSide}
+            onPress={() => setActiveSide(side)}
+          />
+        ))}
+      </Row>
+      <PhotoStrip
+        key={activeSide}
+        label={t(`compare.${activeSide}`)}
+        photos={photos}
+        selectedPhoto={getPhoto(activeSide)}
+        onSelect={(photo) => setFileNames({ ...fileNames, [activeSide]: getPhotoFileName(photo) })}
+      />
+    </>
+  );
+}
+
+export function CompareScreen(): ReactNode {
+  const { t } = useTranslation('photos');
+
+  function renderComparison(newestFirstPhotos: Photo[]): ReactNode {
+    const left = newestFirstPhotos.at(-1);
+    const right = newestFirstPhotos[0];
+    if (!left || !right || left === right) {
+      return (
+        <EmptyState
+          illustration={<PhotosIllustration />}
+          title={t('compare.emptyTitle')}
+          message={t('compare.needsTwo')}
+        />
+      );
+    }
+    return <PhotoComparison photos={[...newestFirstPhotos].reverse()} defaultPhotos={{ left, right }} />;
+  }
+
+  return (
+    <ScrollScreen title={t('compare.title')} onBack={useGoBack()}>
+      <QueryState query={usePhotos()}>{renderComparison}</QueryState>
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  sideFrame: { flex: 1, aspectRatio: 9 / 17, borderRadius: radii.card },
+  sideTab: {
+    flex: 1,
+    padding: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  activeSideTab: { borderColor: colors.primary },
+}));
