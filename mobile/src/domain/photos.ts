@@ -33,8 +33,14 @@ export function createPhotoFileName(photoId: string): string {
 }
 
 /** Identifies a photo on this phone, also across its download and the new ID after a move to the device. */
-export function getPhotoFileName({ id, localUri }: Pick<Photo, 'id' | 'localUri'>): string {
-  return localUri ?? createPhotoFileName(id);
+export function getPhotoFileName({ id, localUri, remoteKey }: Photo): string {
+  // A download's name differs from `createPhotoFileName(id)`, which a device-only photo may still hold.
+  return localUri ?? `${id}.${remoteKey ?? 'remote'}.jpg`;
+}
+
+/** Returns the ID that the photo had when its file was created. */
+export function getOriginalPhotoId(fileName: string): string {
+  return fileName.slice(0, fileName.indexOf('.'));
 }
 
 /** `moving`: on its way to device-only. `remote`: the phone that has the file has not uploaded it yet. */

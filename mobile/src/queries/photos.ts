@@ -14,7 +14,7 @@ import {
 import type { Timestamp } from '@/domain/dates';
 import type { WeightEntry } from '@/domain/entities';
 import type { Photo } from '@/domain/photos';
-import { createPhotoFileName, getPhotoFileName, getPhotoStatus } from '@/domain/photos';
+import { createPhotoFileName, getPhotoFileName } from '@/domain/photos';
 import { useAccount } from '@/providers/account';
 import { useServices } from '@/providers/services';
 import type { PickedImage } from '@/services/photos/photoPicker';
@@ -53,7 +53,7 @@ export function useNearestWeightEntry(timestamp: Timestamp): UseQueryResult<Weig
 export function usePhotoUri(photo: Photo, size: PhotoSize): UseQueryResult<string | null> {
   const { loadPhotoFile, photoFiles } = useAccount();
   return useQuery({
-    queryKey: ['photoUri', getPhotoFileName(photo), size, getPhotoStatus(photo) === 'remote'],
+    queryKey: ['photoUri', getPhotoFileName(photo), size],
     async queryFn() {
       const fileName = await loadPhotoFile(photo);
       if (fileName === null) return null;

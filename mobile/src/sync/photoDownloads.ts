@@ -27,8 +27,9 @@ export function createPhotoFileLoader({ apis, database, onChange, photoFiles }: 
     return download;
   }
 
-  return async ({ id, localUri, remoteKey }) => {
-    const fileName = getPhotoFileName({ id, localUri });
+  return async (photo) => {
+    const { id, localUri, remoteKey } = photo;
+    const fileName = getPhotoFileName(photo);
     if ((await photoFiles.getFileSize(fileName)) === null) {
       if (remoteKey === null) return null;
       await downloadFile(remoteKey, fileName);

@@ -3,11 +3,10 @@ import { defineLocalValue, readLocalValue, writeLocalValue } from '@/db/localVal
 import {
   insertPhoto,
   listObsoleteFiles,
-  listPhotos,
   unmarkObsoleteFile,
   updatePhotoStorage,
 } from '@/db/repositories/photos';
-import { createPhotoFileName } from '@/domain/photos';
+import { getOriginalPhotoId } from '@/domain/photos';
 import type { SyncContext } from './syncContext';
 
 /** Null until `detectOrphanedFiles` has run for this database. */
@@ -41,13 +40,11 @@ export async function recoverOrphanedFiles({
   if (!files?.length) return;
 
   await database.transaction(async (transaction) => {
-    const photos = await listPhotos(transaction);
-    const idsByFileName = new Map(photos.map(({ id }) => [createPhotoFileName(id), id]));
     for (const { fileName, modifiedAt } of files) {
-      const id = idsByFileName.get(fileName);
-      if (id) {
-        await updatePhotoStorage(transaction, id, { localUri: fileName });
-      } else {
+      const isAttached = await updatePhotoStorage(transaction, getOriginalPhotoId(fileName), {
+        localUri: fileName,
+      });
+      if (!isAttached) {
         const photo = { id: random.createId(), takenAt: modifiedAt, caption: null, localUri: fileName };
         await insertPhoto(transaction, { ...photo, storageMode: 'device' }, clock.now());
       }

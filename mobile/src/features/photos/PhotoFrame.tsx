@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle, type ViewProps, View } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { createStylesHook } from '@/design/theme';
 import { radii } from '@/design/tokens';
 
