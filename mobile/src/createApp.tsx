@@ -7,6 +7,7 @@ const routes = require.context('./app');
 
 export function createApp(services: Services): ComponentType {
   services.systemUi.keepSplashScreen();
+  services.documents.deleteTemporaryFiles();
   return function App(): ReactNode {
     return (
       <AppProviders services={services}>

@@ -10,7 +10,7 @@ import {
   timestampSchema,
   weightKgSchema,
 } from './fieldSchemas';
-import { MAX_INTERVAL_DAYS, MAX_TEXT_LENGTHS, MIN_INTERVAL_DAYS } from './limits';
+import { MAX_APPOINTMENT_TIME, MAX_INTERVAL_DAYS, MAX_TEXT_LENGTHS, MIN_INTERVAL_DAYS } from './limits';
 import { WEIGHT_UNITS } from './units';
 
 /** The order breaks ties in the site rotation. */
@@ -100,7 +100,7 @@ export const questionSchema = v.object({
 });
 
 export const appointmentSchema = v.object({
-  scheduledAt: entryTimeSchema,
+  scheduledAt: v.pipe(entryTimeSchema, v.maxValue(MAX_APPOINTMENT_TIME)),
   practiceName: v.nullable(createTextSchema(MAX_TEXT_LENGTHS.practiceName)),
   note: noteSchema,
 });

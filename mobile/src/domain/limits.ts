@@ -5,6 +5,7 @@ export const MAX_WEIGHT_KG = 400;
 export const MIN_INTERVAL_DAYS = 1;
 export const MAX_INTERVAL_DAYS = 28;
 export const MIN_ENTRY_DATE = '2000-01-01';
+export const MAX_APPOINTMENT_TIME = '2100-01-01T00:00:00.000Z';
 const MAX_FUTURE_OFFSET_MS = 5 * MINUTE_MS;
 
 /** In Unicode code points, as on the server. */

@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/design/components/SegmentedControl';
 import { spacing } from '@/design/tokens';
 import { CheckInSection } from '../check-ins/CheckInSection';
 import { InjectionSection } from '../injections/InjectionSection';
+import { PhotoSection } from '../photos/PhotoSection';
 import { WeightSection } from '../weight/WeightSection';
 import { ENTRY_KIND_DETAILS } from './entryKinds';
 
@@ -16,6 +17,7 @@ const SECTIONS = [
   { name: 'weight', entryKind: 'weight', Content: WeightSection },
   { name: 'injections', entryKind: 'injection', Content: InjectionSection },
   { name: 'checkIns', entryKind: 'checkIn', Content: CheckInSection },
+  { name: 'photos', entryKind: 'photo', Content: PhotoSection },
 ] as const;
 
 export function DiaryScreen(): ReactNode {

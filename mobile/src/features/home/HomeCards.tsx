@@ -10,8 +10,11 @@ import { useLocale } from '@/providers/LocaleProvider';
 import { useCheckIns } from '@/queries/checkIns';
 import { useMedicationSchedules } from '@/queries/medications';
 import { useWeightSummary } from '@/queries/weightEntries';
+import { AppLockOffer } from '../app-lock/AppLockOffer';
+import { HomeAppointmentCard } from '../appointments/HomeAppointmentCard';
 import { InjectionStatusCards } from '../injections/InjectionStatusCards';
 import { ReminderBanner } from '../reminders/ReminderBanner';
+import { SyncIndicator, SyncProblemBanner } from '../sync/SyncStatusViews';
 import { CheckInWeekCard } from './CheckInWeekCard';
 import { QuickAddButtons } from './QuickAddButtons';
 import { WeightSummaryCard } from './WeightSummaryCard';
@@ -42,11 +45,15 @@ export function HomeCards(): ReactNode {
       <Column gap="md">
         <InjectionStatusCards schedules={schedules.data} />
         <ReminderBanner />
+        <SyncProblemBanner />
       </Column>
       <WeightSummaryCard summary={weightSummary.data} />
       <QuickAddButtons />
       <Column gap="md">
         <CheckInWeekCard week={week} checkIns={checkIns.data} />
+        <HomeAppointmentCard />
+        <AppLockOffer />
+        <SyncIndicator />
       </Column>
     </StaggeredColumn>
   );

@@ -2,6 +2,8 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryState } from '@/design/components/QueryState';
 import { ProfileContext, useProfileQuery } from '@/queries/profile';
+import { AppLockGate } from '../app-lock/AppLockGate';
+import { usePendingPhotoRecovery } from '../photos/usePendingPhotoRecovery';
 import { useReminderLifecycle } from '../reminders/useReminderLifecycle';
 
 const PUSHED_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
@@ -16,7 +18,9 @@ export function DiaryLayout(): ReactNode {
     <QueryState query={useProfileQuery()}>
       {(profile) => (
         <ProfileContext value={profile}>
-          <DiaryStack />
+          <AppLockGate>
+            <DiaryStack />
+          </AppLockGate>
         </ProfileContext>
       )}
     </QueryState>
@@ -25,6 +29,7 @@ export function DiaryLayout(): ReactNode {
 
 function DiaryStack(): ReactNode {
   useReminderLifecycle();
+  usePendingPhotoRecovery();
   return (
     <Stack
       screenOptions={({ route }) => (route.name.startsWith('(modals)') ? MODAL_OPTIONS : PUSHED_OPTIONS)}

@@ -13,6 +13,8 @@ import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { Section } from '@/design/components/Section';
 import { useServices } from '@/providers/services';
 import { useProfile } from '@/queries/profile';
+import { AccountExitSettings, AccountSettings } from '../account/AccountSettings';
+import { LegalSettings } from '../legal/LegalSettings';
 import { useGoBack } from '../navigation/useGoBack';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { DisplaySettings } from './DisplaySettings';
@@ -56,6 +58,9 @@ export function SettingsScreen(): ReactNode {
           />
         </ListCard>
       </Section>
+      <AccountSettings />
+      <LegalSettings />
+      <AccountExitSettings />
       <Footnote text={t('common:disclaimer')} />
       <AppText variant="caption" color="secondaryText" align="center">
         {t('version', { version: buildConfig.appVersion })}
