@@ -22,6 +22,7 @@ const sharedOptions = {
 function createPlatformProject(platform) {
   return {
     ...sharedOptions,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '**/services/**/*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver.js',

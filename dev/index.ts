@@ -1,6 +1,5 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { createApp } from '@/createApp';
-import { createDevServices } from './devServices';
+import { createDevApp } from './entry/createDevApp';
 
-registerRootComponent(createApp(createDevServices()));
+registerRootComponent(createDevApp());

@@ -14,7 +14,7 @@ export interface Fixtures {
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 export const test = base.extend<Fixtures>({
-  language: ({ locale = 'en' }, provide) => provide(selectLanguage([locale.slice(0, 2)])),
+  language: ({ locale }, provide) => provide(selectLanguage([locale?.slice(0, 2) ?? 'en'])),
   t: ({ language }, provide) => provide(createI18n(language).t),
 
   async openPhone({ browser, t }, provide) {

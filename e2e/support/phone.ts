@@ -42,6 +42,11 @@ export async function createPhone(context: BrowserContext, t: Translate) {
     async openTab(name: string) {
       await page.getByRole('tab', { name }).click();
     },
+    async scrollTo(heading: string) {
+      await page
+        .getByRole('heading', { name: heading, exact: true })
+        .evaluate((element) => element.parentElement?.scrollIntoView());
+    },
     async fill(label: string, text: string) {
       await page.getByRole('textbox', { name: label, exact: true }).fill(text);
     },

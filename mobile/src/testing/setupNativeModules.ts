@@ -4,3 +4,12 @@ import '@shopify/flash-list/jestSetup';
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
+
+jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
+
+// In Reanimated's own mock, `clamp` returns undefined.
+jest.mock('react-native-reanimated/mock', () =>
+  Object.assign(jest.requireActual<object>('react-native-reanimated/mock'), {
+    clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
+  }),
+);

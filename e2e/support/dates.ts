@@ -1,0 +1,5 @@
+import { toLocalDate } from '@/domain/timeZones';
+
+export function getToday() {
+  return toLocalDate(new Date().toISOString(), 'Europe/Berlin');
+}

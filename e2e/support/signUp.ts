@@ -1,0 +1,17 @@
+import { expect } from '@playwright/test';
+import { TEST_PASSWORD } from '@etappe/dev/accounts/createAccount';
+import { createEmailAddress, readCode } from './accounts';
+import type { Phone } from './phone';
+
+/** Signs up through the screens and stops at the first onboarding step. */
+export async function signUp(phone: Phone) {
+  const { page } = phone;
+  const email = createEmailAddress();
+  await phone.launch('/sign-up');
+  await page.getByRole('textbox').first().fill(email);
+  await page.locator('input[type=password]').fill(TEST_PASSWORD);
+  await page.keyboard.press('Enter');
+  await page.locator('input[autocomplete=one-time-code]').fill(await readCode(email));
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  return { email };
+}
