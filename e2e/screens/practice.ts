@@ -1,3 +1,81 @@
+import { expect } from '@playwright/test';
+import { createDemoAccount, createTestAccount } from '../support/accounts';
+import { downloadZip } from '../support/documents';
 import type { Scenarios } from '../support/scenario';
 
-export const practiceScenarios: Scenarios = {};
+export const practiceScenarios: Scenarios = {
+  async 'practice with entries'({ openPhone, t, language, capture }) {
+    const phone = await openPhone(await createDemoAccount({ language }));
+    const { page } = phone;
+    await phone.openTab(t('tabs.practice'));
+    await expect(page.getByRole('checkbox')).toHaveCount(3);
+    await capture(phone, 'practice');
+
+    await page.getByRole('checkbox').first().click();
+    await page.getByRole('button', { name: t('done') }).scrollIntoViewIfNeeded();
+    await expect(page.getByRole('checkbox').first()).toBeChecked();
+    await capture(phone, 'practice-answer');
+
+    await phone.openTab(t('practice:question.statuses.answered'));
+    await expect(page.getByRole('checkbox')).toHaveCount(6);
+    await capture(phone, 'practice-answered');
+
+    await page
+      .getByRole('button', { name: `${t('practice:question.answer')}: ` })
+      .first()
+      .click();
+    await expect(page.getByRole('textbox')).toHaveCount(2);
+    await capture(phone, 'practice-question-form');
+    await phone.press(t('close'));
+
+    await phone.press(t('practice:appointments.title'));
+    await expect(page.getByText(t('practice:appointments.past'), { exact: true })).toBeVisible();
+    await capture(phone, 'practice-appointments');
+
+    await phone.press(t('practice:appointment.newTitle'));
+    await expect(page.getByRole('textbox')).toBeVisible();
+    await capture(phone, 'practice-appointment-form');
+  },
+
+  async 'practice without entries'({ openPhone, t, capture }) {
+    const phone = await openPhone(await createTestAccount());
+    await phone.openTab(t('tabs.practice'));
+    await expect(phone.page.getByText(t('practice:questions.empty.open.message'))).toBeVisible();
+    await capture(phone, 'practice-empty');
+
+    await phone.press(t('practice:question.newTitle'));
+    await phone.press(t('save'));
+    await expect(phone.page.getByText(t('validation:required'))).toBeVisible();
+    await capture(phone, 'practice-question-invalid');
+    await phone.press(t('close'));
+
+    await phone.press(t('practice:appointments.title'));
+    await expect(phone.page.getByText(t('practice:appointments.emptyTitle'))).toBeVisible();
+    await capture(phone, 'practice-appointments-empty');
+  },
+
+  async 'report and export'({ openPhone, t, language, capture }) {
+    const phone = await openPhone(await createDemoAccount({ language }));
+    const { page } = phone;
+    await phone.openTab(t('tabs.practice'));
+    await phone.press(t('practice:overview.createReport'));
+    await expect(page.getByText(t('report:sectionDetails.photos', { count: 0 }))).toBeVisible();
+    await capture(phone, 'report');
+
+    await page.getByRole('radio', { name: t('report:presets.custom') }).click();
+    await capture(phone, 'report-custom-range');
+
+    await page.getByRole('switch', { name: t('report:sections.photos') }).click();
+    await page.getByText(t('export:subtitle')).scrollIntoViewIfNeeded();
+    await capture(phone, 'report-photos');
+
+    await page.getByRole('button', { name: t('export:title') }).click();
+    await expect(page.getByText(t('export:introduction.title'))).toBeVisible();
+    await capture(phone, 'export');
+
+    await phone.setOnline(false);
+    await downloadZip(phone, t('export:create'));
+    await expect(page.getByText(t('export:ready.title'))).toBeVisible();
+    await capture(phone, 'export-ready-offline');
+  },
+};
