@@ -2,14 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { defineLocalValue } from '@/db/localValues';
 import { findNextAppointment } from '@/db/repositories/appointments';
-import { listPhotos } from '@/db/repositories/photos';
 import { readRangeAnchors, summarizeRange, type RangeSummary } from '@/db/repositories/report';
 import type { DateRange } from '@/domain/dates';
 import type { Appointment } from '@/domain/entities';
 import { ENTITY_NAMES } from '@/domain/entityNames';
-import type { Photo } from '@/domain/photos';
 import { DEFAULT_REPORT_SECTIONS, getPresetRange, REPORT_SECTIONS, type RangeAnchors } from '@/domain/report';
-import { getDayStart, toTimestampRange } from '@/domain/timeZones';
+import { getDayStart } from '@/domain/timeZones';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useLocalQuery } from './localQueries';
 
@@ -57,18 +55,6 @@ export function useRangeSummary(range: DateRange): UseQueryResult<RangeSummary> 
     entities: ['weight_entry', 'injection_log', 'check_in', 'question'],
     key: ['rangeSummary', range, timeZone],
     read: (database) => summarizeRange(database, range, timeZone),
-    keepsPreviousData: true,
-  });
-}
-
-/** Newest first. */
-export function usePhotosInRange(range: DateRange): UseQueryResult<Photo[]> {
-  const { start, end } = toTimestampRange(range, useLocale().timeZone);
-  return useLocalQuery({
-    entities: ['photo'],
-    key: ['photosInRange', start, end],
-    read: async (database) =>
-      (await listPhotos(database)).filter(({ takenAt }) => takenAt >= start && takenAt < end),
     keepsPreviousData: true,
   });
 }

@@ -1,11 +1,11 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, like, or } from 'drizzle-orm';
 import { processInBatches, scaleProgress, type ProgressListener } from '@/domain/batches';
 import type { Timestamp } from '@/domain/dates';
 import type { Stored } from '@/domain/entities';
 import type { EntityName } from '@/domain/entityNames';
 import { RECORD_ENTITIES, type DiaryRecords } from '@/domain/exportFormat';
 import { adaptRecords } from '@/domain/import/adaptRecords';
-import { createPhotoFileName, type Photo } from '@/domain/photos';
+import type { Photo } from '@/domain/photos';
 import type { Database } from '../database';
 import { getIds, queueVersions, readUpdateTimes, storeVersions } from '../recordVersions';
 import { photos, tombstones } from '../schema';
@@ -60,7 +60,7 @@ export function restoreRecords(
 
 /** Also finds a photo that got a new ID by becoming device-only, since its file keeps the old name. */
 export function findPhotoByExportedId(database: Database, id: string): Promise<Photo | undefined> {
-  const condition = or(eq(photos.id, id), eq(photos.localUri, createPhotoFileName(id)));
+  const condition = or(eq(photos.id, id), like(photos.localUri, `${id}.%`));
   return database.select().from(photos).where(condition).get();
 }
 

@@ -29,4 +29,4 @@ export function Introduction({
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ container: { padding: spacing.sm } });

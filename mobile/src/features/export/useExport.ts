@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/design/components/ToastProvider';
+import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
 import { useAccount } from '@/providers/account';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useServices } from '@/providers/services';
 import { createExport, type ExportResult } from './createExport';
 import { useProgress } from './useProgress';
-import { useSingleFlight } from './useSingleFlight';
 
 interface ExportTask {
   start: () => void;
@@ -29,8 +29,8 @@ export function useExport(): ExportTask {
   const services = useServices();
   const showToast = useToast();
   const [progress, reportProgress] = useProgress();
-  const runExportOnce = useSingleFlight();
-  const runShareOnce = useSingleFlight();
+  const runExportOnce = useExclusiveRequest().runRequest;
+  const runShareOnce = useExclusiveRequest().runRequest;
   const isCancelledRef = useRef(false);
 
   useEffect(

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { readImportPlan } from '@/db/repositories/csvImport';
 import type { CsvOptions } from '@/domain/import/csvTypes';
 import { parseCsv } from '@/domain/import/parseCsv';
+import { MAX_CSV_BYTE_COUNT } from '@/domain/import/readTable';
 import { useProgress } from '@/features/export/useProgress';
 import { useAccount } from '@/providers/account';
 import { useLocale } from '@/providers/LocaleProvider';
@@ -26,6 +27,8 @@ export function CsvImport({ file, onBack }: { file: PickedFile; onBack: () => vo
   const { data: result, isError } = useQuery({
     queryKey: ['csvPreview', selectionId, options],
     async queryFn() {
+      if (file.byteCount > MAX_CSV_BYTE_COUNT)
+        return { status: 'failed', error: { code: 'fileTooLarge' } } as const;
       await onProgress(0);
       const parsed = await parseCsv(await file.readBytes(), {
         ...options,

@@ -12,10 +12,10 @@ import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { Section } from '@/design/components/Section';
 import { ENTITY_NAMES } from '@/domain/entityNames';
 import { toLocalDate } from '@/domain/timeZones';
+import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
 import { ENTRY_KIND_DETAILS } from '@/features/diary/entryKinds';
 import { TaskProgress } from '@/features/export/TaskProgress';
 import { useProgress } from '@/features/export/useProgress';
-import { useSingleFlight } from '@/features/export/useSingleFlight';
 import { useAccount } from '@/providers/account';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useLocalMutation } from '@/queries/localQueries';
@@ -48,7 +48,7 @@ function RestorePreviewStep({
   const { t } = useTranslation('import');
   const { formatDate, timeZone } = useLocale();
   const { photoFiles } = useAccount();
-  const runOnce = useSingleFlight();
+  const runOnce = useExclusiveRequest().runRequest;
   const [progress, onProgress] = useProgress();
   const mutation = useLocalMutation({
     entities: ENTITY_NAMES,

@@ -9,8 +9,8 @@ import { ListCard } from '@/design/components/ListCard';
 import { ListRow } from '@/design/components/ListRow';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useToast } from '@/design/components/ToastProvider';
+import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
 import { Introduction } from '@/features/export/Introduction';
-import { useSingleFlight } from '@/features/export/useSingleFlight';
 import { useGoBack } from '@/features/navigation/useGoBack';
 import { useServices } from '@/providers/services';
 import type { PickedFile } from '@/services/documents/documents';
@@ -27,7 +27,7 @@ export function ImportScreen(): ReactNode {
   const { documents } = useServices();
   const goBack = useGoBack();
   const showToast = useToast();
-  const runOnce = useSingleFlight();
+  const runOnce = useExclusiveRequest().runRequest;
   const [selection, setSelection] = useState<Selection | null>(null);
   const clearSelection = (): void => setSelection(null);
 

@@ -75,7 +75,7 @@ export function QuestionList(): ReactNode {
       />
       <QueryState query={query}>
         {(questions) => (
-          <ListCard>
+          <ListCard key={filter.status}>
             {questions.length === 0 && (
               <ListRow
                 icon={EMPTY_ICONS[filter.status]}

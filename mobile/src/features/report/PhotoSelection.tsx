@@ -7,13 +7,14 @@ import { Banner } from '@/design/components/Banner';
 import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
 import { Touchable } from '@/design/components/Touchable';
-import { MAX_GRID_FONT_SCALE, radii, spacing } from '@/design/tokens';
+import { MAX_GRID_FONT_SCALE, spacing } from '@/design/tokens';
 import type { Photo } from '@/domain/photos';
 import { MAX_REPORT_PHOTO_COUNT } from '@/domain/report';
+import { PhotoFrame } from '@/features/photos/PhotoFrame';
+import { PhotoImage } from '@/features/photos/PhotoImage';
 import { CheckCircle } from '@/features/questions/CheckCircle';
 import { useLocale } from '@/providers/LocaleProvider';
 import { formatEntryDate } from './pdf/reportLocale';
-import { PhotoThumbnail } from './PhotoThumbnail';
 
 interface Props {
   candidates: Photo[];
@@ -22,7 +23,6 @@ interface Props {
 }
 
 const TILE_WIDTH = 96;
-const TILE_HEIGHT = 128;
 
 export function PhotoSelection({ candidates, selectedPhotos, onChange }: Props): ReactNode {
   const { t } = useTranslation('report');
@@ -49,9 +49,9 @@ export function PhotoSelection({ candidates, selectedPhotos, onChange }: Props):
         }
         style={styles.tile}
       >
-        <View style={styles.image}>
-          <PhotoThumbnail photo={photo} />
-        </View>
+        <PhotoFrame>
+          <PhotoImage photo={photo} size="thumbnail" />
+        </PhotoFrame>
         <View style={styles.check}>
           <CheckCircle checked={isSelected} />
         </View>
@@ -91,6 +91,5 @@ export function PhotoSelection({ candidates, selectedPhotos, onChange }: Props):
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   tile: { width: TILE_WIDTH, gap: spacing.xs },
-  image: { height: TILE_HEIGHT, overflow: 'hidden', borderRadius: radii.md },
   check: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

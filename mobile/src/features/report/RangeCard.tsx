@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
 import { Chip } from '@/design/components/Chip';
+import { Divider } from '@/design/components/Divider';
 import { Row } from '@/design/components/Layout';
 import { ListRow } from '@/design/components/ListRow';
 import { spacing } from '@/design/tokens';
@@ -52,6 +53,7 @@ export function RangeCard({ choice, range, hasPastAppointment, onChange }: Props
       </Row>
       {isCustom && (
         <>
+          <Divider />
           <Row justify="space-between">
             <AppText>{t('from')}</AppText>
             <DateButton

@@ -17,11 +17,14 @@ import { Section } from '@/design/components/Section';
 import { SwitchRow } from '@/design/components/SwitchRow';
 import type { Accent } from '@/design/theme';
 import { getPresetRange, REPORT_SECTIONS, type RangeAnchors, type ReportSection } from '@/domain/report';
+import { toTimestampRange } from '@/domain/timeZones';
 import { ENTRY_KIND_DETAILS } from '@/features/diary/entryKinds';
 import { TaskProgress } from '@/features/export/TaskProgress';
 import { useGoBack } from '@/features/navigation/useGoBack';
+import { useLocale } from '@/providers/LocaleProvider';
 import { useLocalValue, useWriteLocalValue } from '@/queries/localValues';
-import { reportSectionsValue, usePhotosInRange, useRangeAnchors, useRangeSummary } from '@/queries/report';
+import { usePhotos } from '@/queries/photos';
+import { reportSectionsValue, useRangeAnchors, useRangeSummary } from '@/queries/report';
 import { PhotoSelection } from './PhotoSelection';
 import { RangeCard, type RangeChoice } from './RangeCard';
 import { useReportCreation } from './useReportCreation';
@@ -43,7 +46,6 @@ function ReportOptions({
   initialSections: ReportSection[];
 }): ReactNode {
   const { t } = useTranslation(['report', 'export']);
-
   const router = useRouter();
   const goBack = useGoBack();
   const creation = useReportCreation();
@@ -56,9 +58,9 @@ function ReportOptions({
   const [photoIds, setPhotoIds] = useState<string[]>([]);
 
   const range = typeof rangeChoice === 'string' ? getPresetRange(rangeChoice, anchors) : rangeChoice;
-
   const counts = useRangeSummary(range).data?.counts;
-  const photosInRange = usePhotosInRange(range).data ?? [];
+  const { start, end } = toTimestampRange(range, useLocale().timeZone);
+  const photosInRange = (usePhotos().data ?? []).filter(({ takenAt }) => takenAt >= start && takenAt < end);
   const selectedPhotos = sections.includes('photos')
     ? photosInRange.filter(({ id }) => photoIds.includes(id)).reverse()
     : [];

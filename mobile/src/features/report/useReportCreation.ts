@@ -6,8 +6,8 @@ import { useConfirm } from '@/design/components/ConfirmProvider';
 import type { DateRange } from '@/domain/dates';
 import type { Photo } from '@/domain/photos';
 import { createReport, type ReportPhoto, type ReportSection } from '@/domain/report';
+import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
 import { useProgress } from '@/features/export/useProgress';
-import { useSingleFlight } from '@/features/export/useSingleFlight';
 import { useAccount } from '@/providers/account';
 import { useLocale } from '@/providers/LocaleProvider';
 import type { Account } from '@/providers/openAccount';
@@ -55,7 +55,7 @@ export function useReportCreation(): ReportCreation {
   const { documents } = useServices();
   const confirm = useConfirm();
   const [progress, reportProgress] = useProgress();
-  const runOnce = useSingleFlight();
+  const runOnce = useExclusiveRequest().runRequest;
 
   /** Returns null when photos are missing and the user does not want the report without them. */
   async function loadPhotos(selectedPhotos: Photo[]): Promise<ReportPhoto[] | null> {

@@ -8,7 +8,7 @@ export const exportCatalog: Catalog['export'] = {
     diary: { title: 'Alle Einträge', subtitle: 'Als JSON-Dateien zum Wiederherstellen' },
     tables: { title: 'Tabellen', subtitle: 'Gewicht, Injektionen und Check-ins als CSV' },
     photos: { title: 'Alle Fotos', subtitle: 'Auch die, die nur auf diesem Gerät liegen' },
-    account: { title: 'Dein Konto', subtitle: 'Mit Einwilligung und Gruppe, wenn du online bist' },
+    account: { title: 'Dein Konto', subtitle: 'Mit Einwilligung und Gruppe (nur online)' },
   },
   notEncrypted: 'Die Datei ist nicht verschlüsselt. Bewahre sie dort auf, wo nur du Zugriff hast.',
   create: 'Export erstellen',
@@ -17,9 +17,9 @@ export const exportCatalog: Catalog['export'] = {
     'Der Export ließ sich nicht erstellen. Prüfe den freien Speicher deines Handys und versuch es noch einmal.',
   ready: {
     title: 'Dein Export ist fertig',
-    message_one: 'Speichere ihn außerhalb von Etappe. Die App behält keine Kopie.',
+    message_one: 'Speichere ihn außerhalb von Etappe. Die App löscht ihre Kopie beim nächsten Start.',
     message_other:
-      'Er besteht aus {{count}} Teilen. Speichere jeden außerhalb von Etappe. Die App behält keine Kopie.',
+      'Er besteht aus {{count}} Teilen. Speichere jeden außerhalb von Etappe. Die App löscht ihre Kopie beim nächsten Start.',
   },
   share: '{{fileName}} teilen oder speichern',
   shareFailed: 'Die Datei ließ sich nicht teilen. Bitte versuch es noch einmal.',

@@ -14,8 +14,9 @@ export const exportCatalog = {
   failed: 'The export could not be created. Check that your phone has free storage and try again.',
   ready: {
     title: 'Your export is ready',
-    message_one: 'Save it outside Etappe. The app keeps no copy.',
-    message_other: 'It has {{count}} parts. Save each of them outside Etappe. The app keeps no copy.',
+    message_one: 'Save it outside Etappe. The app deletes its copy at the next start.',
+    message_other:
+      'It has {{count}} parts. Save each of them outside Etappe. The app deletes its copy at the next start.',
   },
   share: 'Share or save {{fileName}}',
   shareFailed: 'The file could not be shared. Please try again.',

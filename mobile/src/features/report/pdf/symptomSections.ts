@@ -1,5 +1,6 @@
 import { mean } from 'd3-array';
-import { countDaysBetween } from '@/domain/dates';
+import { countDaysBetween, type LocalDate } from '@/domain/dates';
+import { calculateDoseBands } from '@/domain/doseBands';
 import { SEVERITIES, type CheckIn, type SymptomCode } from '@/domain/entities';
 import type { Report } from '@/domain/report';
 import { calculateSymptomGrid, countSymptoms } from '@/domain/symptomStatistics';
@@ -16,24 +17,18 @@ const BAR_HEIGHTS = { mild: 4, moderate: 8, severe: 12 };
 
 /** Draws one bar per day with the symptom, as high as its severity, over one band per dose period. */
 function drawTimeline(code: SymptomCode, checkIns: CheckIn[], { injections, range }: Report): string {
-  const getX = (date: string): number => Math.max(getDayX(date, range, TIMELINE_WIDTH), 0);
-  const bands = (injections?.dosePeriods ?? []).map(({ startDate }, index, periods) => {
-    const nextPeriod = periods[index + 1];
-    const x = getX(startDate);
-    const width = (nextPeriod ? getX(nextPeriod.startDate) : TIMELINE_WIDTH) - x;
-    return drawElement('rect', {
-      x,
-      width: Math.max(width - 1.5, 0),
-      height: TIMELINE_HEIGHT,
-      rx: 2,
-      fill: colors.injectionTint,
-    });
-  });
+  const dayWidth = TIMELINE_WIDTH / (countDaysBetween(range.startDate, range.endDate) + 1);
+  const getX = (date: LocalDate): number => getDayX(date, range, TIMELINE_WIDTH);
+  const getDayStartX = (date: LocalDate): number => Math.max(getX(date) - dayWidth / 2, 0);
+  // The white outline keeps the boundaries of concurrent medications visible.
+  const bandStyle = { height: TIMELINE_HEIGHT, rx: 2, fill: colors.injectionTint, stroke: colors.surface };
+  const bands = calculateDoseBands(injections?.dosePeriods ?? [], getDayStartX).map(({ x, width }) =>
+    drawElement('rect', { x, width, ...bandStyle }),
+  );
   const bars = checkIns.map(({ date, symptoms }) => {
     const symptom = symptoms.find((candidate) => candidate.code === code);
     return symptom ? `M${getX(date).toFixed(2)},${TIMELINE_HEIGHT}v-${BAR_HEIGHTS[symptom.severity]}` : '';
   });
-  const dayWidth = TIMELINE_WIDTH / (countDaysBetween(range.startDate, range.endDate) + 1);
   const barWidth = Math.min(Math.max(dayWidth * 0.9, 0.2), 4);
   return (
     bands.join('') +
