@@ -1,3 +1,110 @@
+import { expect } from '@playwright/test';
+import { createGroup, postMessage, postMilestone } from '@etappe/dev/accounts/groups';
+import { createDemoAccount } from '../support/accounts';
+import { createNamedAccount, NINE_NAMES, submitInviteCode } from '../support/group';
 import type { Scenarios } from '../support/scenario';
 
-export const groupScenarios: Scenarios = {};
+const MESSAGES = {
+  de: ['Stark, Mira! Ich freue mich für dich.', 'Wer kommt am Sonntag mit spazieren?', 'Ich bin dabei!'],
+  en: ['Well done, Mira! So happy for you.', 'Who is up for a walk on Sunday?', 'Count me in!'],
+} as const;
+
+export const groupScenarios: Scenarios = {
+  async 'group: creating one'({ openPhone, capture, t }) {
+    const phone = await openPhone(await createNamedAccount('Anna'));
+    const { page } = phone;
+    await phone.setOnline(false);
+    await phone.openTab(t('tabs.group'));
+    await expect(page.getByText(t('group:offlineHint'))).toBeVisible();
+    await capture(phone, 'group-offline');
+
+    await phone.setOnline(true);
+    await expect(page.getByText(t('group:intro.title'))).toBeVisible();
+    await capture(phone, 'group-intro');
+
+    await submitInviteCode(phone, t, 'AAAA-AAAA');
+    await expect(page.getByText(t('group:errors.invalid_invite_code'))).toBeVisible();
+    await capture(phone, 'group-join');
+    await phone.press(t('close'));
+    await phone.pressInDialog(t('discard.confirm'));
+
+    await phone.press(t('group:create.title'));
+    await phone.fill(t('group:nameLabel'), 'Sonntagsrunde');
+    await page.getByRole('checkbox').click();
+    await capture(phone, 'group-create');
+
+    await phone.press(t('group:create.submit'));
+    await expect(page.getByText(t('group:feed.noMembers.title'))).toBeVisible();
+    await capture(phone, 'group-empty');
+
+    await phone.press(t('group:invite.open'));
+    await expect(page.getByText(t('group:invite.hint'))).toBeVisible();
+    await capture(phone, 'group-invite');
+  },
+
+  async 'group: conversation'({ openPhone, capture, t, language }) {
+    const [anna, mira, jonas, selin] = await Promise.all([
+      createDemoAccount(),
+      createNamedAccount('Mira'),
+      createNamedAccount('Jonas'),
+      createNamedAccount('Selin'),
+    ]);
+    const [praise, question, reply] = MESSAGES[language];
+    await createGroup(anna, [mira, jonas, selin]);
+    await postMilestone(mira, -10);
+    await postMessage(jonas, praise);
+    await postMessage(selin, question);
+    await postMessage(anna, reply);
+    const phone = await openPhone(anna);
+    const { page } = phone;
+
+    await phone.openTab(t('tabs.group'));
+    await expect(page.getByText(reply)).toBeVisible();
+    await expect(page.getByRole('tab', { name: t('tabs.group'), exact: true })).toBeVisible();
+    await capture(phone, 'group-feed');
+
+    await page.getByText(question).click();
+    await expect(page.getByText(t('group:actions.reportPost.label'))).toBeVisible();
+    await capture(phone, 'group-post-options');
+    await phone.pressInDialog(t('close'));
+
+    await phone.press(t('group:details.open'));
+    await page.getByRole('switch').click();
+    await expect(page.getByRole('switch')).toBeChecked();
+    await capture(phone, 'group-details');
+
+    await phone.press(t('back'));
+    await expect(page.getByText(t('group:milestone.offer.message'))).toBeVisible();
+    await capture(phone, 'group-milestone-offer');
+    await phone.press(t('group:milestone.offer.dismiss'));
+
+    await phone.setOnline(false);
+    await phone.fill(t('group:composer.label'), reply);
+    await phone.press(t('group:composer.send'));
+    await expect(page.getByText(t('group:errors.offline'))).toHaveCount(2);
+    await capture(phone, 'group-feed-offline');
+  },
+
+  async 'group: full, then removed'({ openPhone, capture, t, language }) {
+    const account = await createNamedAccount('Anna');
+    const [owner = account, ...members] = await Promise.all(NINE_NAMES.map(createNamedAccount));
+    await createGroup(owner, [...members, account], 'Die unermüdlichen Sonntagsspaziergänger');
+    for (const member of members)
+      await postMessage(member, `${MESSAGES[language].join(' ')} ${'W'.repeat(60)}`);
+    const phone = await openPhone(account);
+    const { page } = phone;
+
+    await phone.openTab(t('tabs.group'));
+    await expect(page.getByText('WWW').first()).toBeVisible();
+    await phone.fill(t('group:composer.label'), MESSAGES[language][0].repeat(9));
+    await capture(phone, 'group-feed-full');
+
+    await phone.press(t('group:details.open'));
+    await expect(page.getByText(t('group:members.owner'))).toBeVisible();
+    await capture(phone, 'group-details-full');
+
+    await owner.apis.groupApi.removeMember(account.userId);
+    await expect(page.getByText(t('group:departure.removed'))).toBeVisible();
+    await capture(phone, 'group-removed');
+  },
+};

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryState } from '@/design/components/QueryState';
 import { ProfileContext, useProfileQuery } from '@/queries/profile';
 import { AppLockGate } from '../app-lock/AppLockGate';
+import { useLiveUpdates } from '../group/useLiveUpdates';
 import { usePendingPhotoRecovery } from '../photos/usePendingPhotoRecovery';
 import { useReminderLifecycle } from '../reminders/useReminderLifecycle';
 
@@ -28,6 +29,7 @@ export function DiaryLayout(): ReactNode {
 }
 
 function DiaryStack(): ReactNode {
+  useLiveUpdates();
   useReminderLifecycle();
   usePendingPhotoRecovery();
   return (

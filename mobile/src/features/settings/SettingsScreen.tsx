@@ -14,6 +14,7 @@ import { Section } from '@/design/components/Section';
 import { useServices } from '@/providers/services';
 import { useProfile } from '@/queries/profile';
 import { AccountExitSettings, AccountSettings } from '../account/AccountSettings';
+import { GroupSettings } from '../group/GroupSettings';
 import { LegalSettings } from '../legal/LegalSettings';
 import { useGoBack } from '../navigation/useGoBack';
 import { ReminderSettings } from '../reminders/ReminderSettings';
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
         />
       </ListCard>
       <ReminderSettings />
+      <GroupSettings />
       <DisplaySettings />
       <Section title={t('data.title')}>
         <ListCard>
