@@ -37,7 +37,10 @@ async fn main() -> std::process::ExitCode {
 
 async fn run_server() -> anyhow::Result<()> {
     let address: SocketAddr = read_optional_variable("BIND_ADDRESS")?.unwrap_or(DEFAULT_ADDRESS.parse()?);
-    let database_url = local_database::resolve_database_url().await?;
+    let mut database_url = local_database::resolve_database_url().await?;
+    if let Some(name) = read_optional_variable::<String>("DATABASE_NAME")? {
+        database_url.set_path(&name);
+    }
     local_database::create_database(&database_url).await?;
     let pool = database::connect(ConnectOptions::from_url(&database_url)?).await?;
 

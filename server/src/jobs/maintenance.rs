@@ -12,6 +12,11 @@ pub async fn run_maintenance(state: &AppState) -> anyhow::Result<()> {
         sqlx::query!("DELETE FROM outgoing_mails WHERE created_at < now() - interval '1 day'"),
         // Unchecked at compile time, because apalis creates its schema outside our migrations.
         sqlx::query("DELETE FROM apalis.jobs WHERE status = 'Done' OR done_at < now() - interval '1 day'"),
+        sqlx::query(
+            "DELETE FROM apalis.workers
+             WHERE last_seen < now() - interval '1 day'
+               AND NOT EXISTS (SELECT FROM apalis.jobs WHERE lock_by = workers.id)",
+        ),
     ];
     for statement in statements {
         statement.execute(&state.pool).await?;

@@ -89,7 +89,7 @@ pub fn check_record(record: &SyncRecord, user_id: Uuid) -> FieldResult {
     check_field("data", record.deleted_at.is_none(), "must be null if deletedAt is set")
 }
 
-// `createdAt` and `disclaimerAcceptedAt` have no range: they come from the phone's clock, and no form could correct them.
+// `createdAt` and `disclaimerAcceptedAt` have no range: they come from the phone's clock, and no form can edit them.
 fn check_profile(profile: &Profile) -> FieldResult {
     check_required_text("displayName", &profile.display_name, MAX_DISPLAY_NAME_LENGTH)?;
     if let Some(weight_kg) = profile.start_weight_kg {
