@@ -18,3 +18,7 @@ pub mod state;
 pub mod sync;
 mod timestamp;
 mod validation;
+
+// glibc's allocator does not reuse Argon2's aligned 19 MiB blocks, so the process would grow with every sign-in.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;

@@ -116,6 +116,8 @@ async fn relay_events(
             },
             frame = socket.recv() => match frame {
                 Some(Ok(Message::Ping(_) | Message::Pong(_))) => is_awaiting_pong = false,
+                // The next read answers the close frame and then ends the stream.
+                Some(Ok(Message::Close(_))) => {}
                 _ => return Err(CloseReason::TryAgain),
             },
             _ = heartbeat.tick() => {

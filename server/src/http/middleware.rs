@@ -11,10 +11,11 @@ use tower_http::set_header::SetResponseHeaderLayer;
 use tracing::Instrument;
 use uuid::Uuid;
 
+use super::unread_body::discard_unread_body;
 use crate::error::{ApiError, ApiResult, ProblemCode};
 
 const MAX_BODY_BYTES: usize = 64 * 1024;
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
+pub const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
 /// Raise this when older apps can no longer sync without losing data.
 const MIN_SCHEMA_VERSION: u32 = 1;
 
@@ -24,6 +25,7 @@ pub fn add_middleware(router: Router) -> Router {
         SetResponseHeaderLayer::overriding(header::CACHE_CONTROL, HeaderValue::from_static("no-store")),
         CatchPanicLayer::custom(|_| ApiError::Internal(anyhow!("the handler panicked")).into_response()),
         from_fn(enforce_timeout),
+        from_fn(discard_unread_body),
         from_fn(check_schema_version),
         DefaultBodyLimit::max(MAX_BODY_BYTES),
     ))

@@ -6,6 +6,7 @@ mod extract;
 mod health;
 mod middleware;
 mod openapi;
+mod unread_body;
 
 use axum::Router;
 use utoipa::OpenApi;

@@ -1,3 +1,6 @@
+use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
+use tokio::net::TcpStream;
+
 use crate::support::*;
 
 #[tokio::test]
@@ -58,4 +61,16 @@ async fn request_id_of_response_is_logged_with_route_pattern() {
 
     let request_id = response.headers["x-request-id"].to_str().unwrap();
     assert!(read_logs().lines().any(|line| line.contains(request_id) && line.contains(r#""route":"/photos/{key}""#)));
+}
+
+#[tokio::test]
+async fn refusal_reaches_client_that_sends_large_body_before_reading() {
+    let app = TestApp::start().await;
+    let body = " ".repeat(8_000_000);
+    let request = format!("POST /sync/push HTTP/1.1\r\nHost: test\r\nContent-Length: {}\r\n\r\n{body}", body.len());
+    let mut stream = BufReader::new(TcpStream::connect(app.anonymous.address).await.unwrap());
+
+    stream.write_all(request.as_bytes()).await.unwrap();
+
+    assert_eq!(stream.lines().next_line().await.unwrap().unwrap(), "HTTP/1.1 401 Unauthorized");
 }

@@ -30,8 +30,7 @@ pub struct Response {
 
 impl Client {
     pub fn new(address: SocketAddr) -> Self {
-        // No keep-alive: the server closes a connection whose request body it refused unread.
-        let http = reqwest::Client::builder().no_proxy().pool_max_idle_per_host(0).build().unwrap();
+        let http = reqwest::Client::builder().no_proxy().build().unwrap();
         Self { address, access_token: None, http }
     }
 

@@ -1,5 +1,5 @@
 use std::io::{self, Write};
-use std::sync::{Mutex, Once};
+use std::sync::Mutex;
 
 use etappe_server::server::DEFAULT_LOG_FILTER;
 
@@ -19,11 +19,9 @@ impl Write for LogWriter {
 
 /// Records the production log of all in-process servers, plus one line per SQL statement.
 pub fn capture_logs() {
-    static INSTALLATION: Once = Once::new();
-    INSTALLATION.call_once(|| {
-        let filter = format!("{DEFAULT_LOG_FILTER},sqlx::query=debug");
-        tracing_subscriber::fmt().json().with_env_filter(filter).with_writer(|| LogWriter).init();
-    });
+    let filter = format!("{DEFAULT_LOG_FILTER},sqlx::query=debug");
+    // Only the first call of a process installs its subscriber.
+    tracing_subscriber::fmt().json().with_env_filter(filter).with_writer(|| LogWriter).try_init().ok();
 }
 
 pub fn read_logs() -> String {

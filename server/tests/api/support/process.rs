@@ -65,7 +65,8 @@ pub fn create_command(database: &TestDatabase) -> Command {
 
 /// Returns the standard output on success and the standard error on failure.
 pub async fn run_command(command: &mut Command) -> Result<String, String> {
-    let output = command.output().await.unwrap();
+    let program = command.as_std().get_program().to_owned();
+    let output = command.output().await.unwrap_or_else(|error| panic!("cannot run {program:?}: {error}"));
     let decode = |bytes| String::from_utf8(bytes).unwrap().trim().to_owned();
     if output.status.success() { Ok(decode(output.stdout)) } else { Err(decode(output.stderr)) }
 }

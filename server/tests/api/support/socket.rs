@@ -23,6 +23,12 @@ impl EventSocket {
         socket
     }
 
+    /// Keeps the connection open, which requires answering pings.
+    #[allow(dead_code, reason = "only the benchmark calls it")]
+    pub async fn discard_events(mut self) {
+        while self.0.next().await.is_some() {}
+    }
+
     /// Returns the type of the next message, or `close <code>`.
     pub async fn receive_event(&mut self) -> String {
         match tokio::time::timeout(WAIT_TIMEOUT, self.0.next()).await.unwrap().unwrap().unwrap() {
