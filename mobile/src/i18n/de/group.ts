@@ -144,8 +144,8 @@ export const groupCatalog: Catalog['group'] = {
     },
     unblock: {
       label: '{{name}} nicht mehr blockieren',
-      title: 'Blockierung aufheben?',
-      message: 'Du siehst wieder alle Beiträge von {{name}}, auch frühere.',
+      title: 'Blockierung von {{name}} aufheben?',
+      message: 'Du siehst wieder alle Beiträge dieser Person, auch frühere.',
       confirm: 'Aufheben',
       done: '{{name}} ist nicht mehr blockiert',
     },
