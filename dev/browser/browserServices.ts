@@ -1,3 +1,4 @@
+import './preview.css';
 import { createHttpApiServices } from '@/api/apiServices';
 import type { Services } from '@/providers/services';
 import type { BuildConfig } from '@/services/platform/buildConfig';

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import concurrently from 'concurrently';
+import { DEV_SERVER_COMMAND, getReadinessUrl } from './devServer';
 
 const MIN_NODE_VERSION = 24;
 const API_PORT = 8080;
@@ -24,12 +25,13 @@ const apiUrl = `http://${devHost ?? 'localhost'}:${API_PORT}`;
 const { result } = concurrently(
   [
     {
-      command: 'cargo run --manifest-path server/Cargo.toml --example dev-server',
+      command: DEV_SERVER_COMMAND,
       env: { BIND_ADDRESS: `${devHost ?? '127.0.0.1'}:${API_PORT}` },
     },
-    { command: `wait-on ${apiUrl}/health/ready && tsx dev/scripts/loadDemoDiary.ts ${apiUrl}` },
+    { command: `wait-on ${getReadinessUrl(apiUrl)} && tsx dev/scripts/loadDemoDiary.ts ${apiUrl}` },
     {
-      command: `expo start dev --dev-client ${devHost ? '--lan' : '--localhost'}`,
+      command: `expo start --dev-client ${devHost ? '--lan' : '--localhost'}`,
+      cwd: 'dev',
       env: { EXPO_PUBLIC_API_URL: apiUrl },
     },
   ],
