@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 const lightColors = {
   background: '#F4F6FB',
@@ -83,7 +83,10 @@ export function useTheme(): Theme {
 export function createStylesHook<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(themes.light), dark: buildStyles(themes.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[useTheme().colorScheme];
   };

@@ -11,14 +11,17 @@ const STYLES_WITH_YEAR = {
 } as const satisfies Partial<Record<DateStyle, DateStyle>>;
 type YearlessStyle = keyof typeof STYLES_WITH_YEAR;
 
-/** Adds the year to `style` unless it is the current one. */
+/** Within half a year of today, only one date has a given day and month. */
+const MAX_YEARLESS_DISTANCE_DAYS = 182;
+
+/** Adds the year to `style` unless the date is close to today. */
 export function formatRecentDate(
   date: LocalDate,
   style: YearlessStyle,
   { today, formatDate }: DateContext,
 ): string {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isCurrentYear ? style : STYLES_WITH_YEAR[style]);
+  const isClose = Math.abs(countDaysBetween(today, date)) <= MAX_YEARLESS_DISTANCE_DAYS;
+  return formatDate(date, isClose ? style : STYLES_WITH_YEAR[style]);
 }
 
 /** Returns "Today", "Yesterday" or the date, for use as a title or button label. */

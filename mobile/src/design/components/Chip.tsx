@@ -39,6 +39,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../theme';
+import { Row } from './Layout';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface Props extends Omit<ListRowProps, 'trailing' | 'onPress'> {
@@ -12,18 +13,28 @@ interface Props extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.outline, true: colors.primary }}
-          thumbColor={colors.onHeader}
-        />
-      }
-    />
+    <Row gap="md">
+      {/* The whole row toggles. Screen readers use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <Switch
+        aria-label={rowProps.title}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.outline, true: colors.primary }}
+        thumbColor={colors.onHeader}
+        style={styles.switch}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ label: { flex: 1 }, switch: { alignSelf: 'center' } });

@@ -12,6 +12,7 @@ import type { LocalDate } from '@/domain/dates';
 import type { CheckIn } from '@/domain/entities';
 import { joinLabels } from '@/i18n/joinLabels';
 import { useLocale } from '@/providers/LocaleProvider';
+import { describeLevels } from './describeLevels';
 import { MOOD_ICONS } from './moodIcons';
 
 interface Props {
@@ -25,16 +26,7 @@ export function CheckInDayCard({ date, checkIn, daysSinceInjection }: Props): Re
   const router = useRouter();
   const title = useLocale().formatDate(date, 'weekdayDayMonth');
 
-  function describeInjectionDistance(): string | null {
-    if (daysSinceInjection === null) return null;
-    return daysSinceInjection === 0
-      ? t('injectionDay')
-      : t('daysAfterInjection', { count: daysSinceInjection });
-  }
-
-  const subtitle = checkIn
-    ? joinLabels([describeInjectionDistance(), t('level', { scale: t('energy'), level: checkIn.energy })])
-    : t('addForDay');
+  const subtitle = checkIn ? describeLevels(checkIn, t) : t('addForDay');
   const symptomLabels =
     checkIn?.symptoms.map(({ code, severity }) =>
       joinLabels([t(`symptoms.${code}`), t(`severities.${severity}`).toLowerCase()]),
@@ -52,6 +44,13 @@ export function CheckInDayCard({ date, checkIn, daysSinceInjection }: Props): Re
           <AppText variant="caption" color="secondaryText">
             {subtitle}
           </AppText>
+          {checkIn && daysSinceInjection !== null && (
+            <AppText variant="caption" color="injection">
+              {daysSinceInjection === 0
+                ? t('injectionDay')
+                : t('daysAfterInjection', { count: daysSinceInjection })}
+            </AppText>
+          )}
         </Column>
         <Chevron />
       </Row>

@@ -1,15 +1,15 @@
 import { extent } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
-import { curveMonotoneX, line } from 'd3-shape';
+import { scaleLinear, scalePoint } from 'd3-scale';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
 import { ChartLabel } from '@/design/components/ChartLabel';
 import { Column } from '@/design/components/Layout';
 import { useTheme } from '@/design/theme';
 import { useCardContentWidth } from '@/design/useCardContentWidth';
+import { DAYS_PER_WEEK } from '@/domain/calendarMonth';
 import { getDayOfMonth, listDates, type DateRange, type LocalDate } from '@/domain/dates';
 import type { CheckIn } from '@/domain/entities';
 import { useLocale } from '@/providers/LocaleProvider';
@@ -21,10 +21,11 @@ interface Props {
 }
 
 const MIN_CHECK_IN_COUNT = 2;
-const PLOT = { top: 6, bottom: 70, left: 20, rightMargin: 6 };
-const CHART_HEIGHT = 92;
+const PLOT = { top: 6, bottom: 62, left: 16 };
+const INJECTION_MARKER_Y = 73;
+const CHART_HEIGHT = 94;
 const LEVEL_TICKS = [1, 3, 5];
-const DAY_TICKS = [1, 8, 15, 22, 28];
+const BAR_WIDTH_RATIO = 0.55;
 
 export function LevelCharts(props: Props): ReactNode {
   const { t } = useTranslation('checkIns');
@@ -51,6 +52,7 @@ export function LevelCharts(props: Props): ReactNode {
   );
 }
 
+/** One bar per check-in, so a day without one stays empty. Dots below mark injection days. */
 function LevelChart({
   month,
   checkIns,
@@ -61,16 +63,13 @@ function LevelChart({
   const { colors } = useTheme();
   const width = useCardContentWidth();
   const dates = listDates(month);
-  const scaleX = scaleLinear([1, dates.length], [PLOT.left, width - PLOT.rightMargin]);
-  const scaleY = scaleLinear([1, 5], [PLOT.bottom, PLOT.top]);
-  const getX = (date: LocalDate): number => scaleX(getDayOfMonth(date));
-  const levelsByDate = new Map(checkIns.map((checkIn) => [checkIn.date, checkIn[scale]]));
-  // The line breaks at a day without a check-in.
-  const drawLine = line(getX, (date) => scaleY(levelsByDate.get(date) ?? 0))
-    .defined((date) => levelsByDate.has(date))
-    .curve(curveMonotoneX);
-  const dotPath = checkIns.map((checkIn) => `M${getX(checkIn.date)} ${scaleY(checkIn[scale])}h0.01`).join('');
-  const [min, max] = extent(levelsByDate.values());
+  const scaleX = scalePoint(dates, [PLOT.left, width]).padding(0.8);
+  const scaleY = scaleLinear([0, 5], [PLOT.bottom, PLOT.top]);
+  const getX = (date: LocalDate): number => scaleX(date) ?? 0;
+  const barPath = checkIns
+    .map((checkIn) => `M${getX(checkIn.date)} ${PLOT.bottom}V${scaleY(checkIn[scale])}`)
+    .join('');
+  const [min, max] = extent(checkIns, (checkIn) => checkIn[scale]);
 
   return (
     <Column
@@ -89,26 +88,24 @@ function LevelChart({
             </ChartLabel>
           </Fragment>
         ))}
-        {DAY_TICKS.map((day) => (
-          <ChartLabel key={day} x={scaleX(day)} y={CHART_HEIGHT - 4}>
-            {day}
-          </ChartLabel>
-        ))}
+        {dates
+          .filter((_, index) => index % DAYS_PER_WEEK === 0)
+          .map((date) => (
+            <ChartLabel key={date} x={getX(date)} y={CHART_HEIGHT - 2}>
+              {getDayOfMonth(date)}
+            </ChartLabel>
+          ))}
         {dates
           .filter((date) => injectionDates.includes(date))
           .map((date) => (
-            <Line
-              key={date}
-              x1={getX(date)}
-              x2={getX(date)}
-              y1={PLOT.top}
-              y2={PLOT.bottom}
-              stroke={colors.injection}
-              strokeDasharray="2 4"
-            />
+            <Circle key={date} cx={getX(date)} cy={INJECTION_MARKER_Y} r={3} fill={colors.injection} />
           ))}
-        <Path d={drawLine(dates) ?? ''} fill="none" stroke={colors.checkIn} strokeWidth={2} />
-        <Path d={dotPath} stroke={colors.checkIn} strokeWidth={5} strokeLinecap="round" />
+        <Path
+          d={barPath}
+          stroke={colors.checkIn}
+          strokeWidth={scaleX.step() * BAR_WIDTH_RATIO}
+          strokeLinecap="round"
+        />
       </Svg>
     </Column>
   );

@@ -13,6 +13,7 @@ import { listDates, type DateRange, type LocalDate } from '@/domain/dates';
 import type { CheckIn, ScaleLevel } from '@/domain/entities';
 import { joinLabels } from '@/i18n/joinLabels';
 import { useLocale } from '@/providers/LocaleProvider';
+import { describeLevels } from '../check-ins/describeLevels';
 import { MOOD_ICONS } from '../check-ins/moodIcons';
 
 export function CheckInWeekCard({ week, checkIns }: { week: DateRange; checkIns: CheckIn[] }): ReactNode {
@@ -22,12 +23,7 @@ export function CheckInWeekCard({ week, checkIns }: { week: DateRange; checkIns:
   const checkInsByDate = new Map(checkIns.map((checkIn) => [checkIn.date, checkIn]));
   const todaysCheckIn = checkInsByDate.get(today);
   const title = t(todaysCheckIn ? 'home:checkIn.done' : 'home:checkIn.question');
-  const subtitle = todaysCheckIn
-    ? joinLabels([
-        t('level', { scale: t('mood'), level: todaysCheckIn.mood }),
-        t('level', { scale: t('energy'), level: todaysCheckIn.energy }),
-      ])
-    : t('home:checkIn.missing');
+  const subtitle = todaysCheckIn ? describeLevels(todaysCheckIn, t) : t('home:checkIn.missing');
 
   return (
     <PressableCard label={joinLabels([title, subtitle], ' ')} onPress={() => router.navigate('/check-in')}>

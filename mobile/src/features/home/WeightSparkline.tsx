@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import Svg, { G } from 'react-native-svg';
+import Svg, { Circle, G } from 'react-native-svg';
+import { useTheme } from '@/design/theme';
 import type { WeightMeasurement } from '@/domain/dosePeriods';
 import { calculateWeightChart } from '@/domain/weightChart';
 import { useLocale } from '@/providers/LocaleProvider';
 import { WeightLine } from '../weight/WeightLine';
 
 const HEIGHT = 62;
-const MARGIN = 2;
+const MARGIN = 5;
 
 export function WeightSparkline({
   entries,
@@ -15,6 +16,7 @@ export function WeightSparkline({
   entries: WeightMeasurement[];
   width: number;
 }): ReactNode {
+  const { colors } = useTheme();
   const { timeZone } = useLocale();
   const geometry = calculateWeightChart({
     entries,
@@ -24,10 +26,21 @@ export function WeightSparkline({
     height: HEIGHT,
   });
   if (!geometry) return null;
+  const lastPoint = geometry.points.at(-1);
   return (
     <Svg width={width} height={HEIGHT}>
       <G transform={`translate(${MARGIN} 0)`}>
         <WeightLine geometry={geometry} />
+        {lastPoint && (
+          <Circle
+            cx={lastPoint.x}
+            cy={lastPoint.y}
+            r={4}
+            fill={colors.primary}
+            stroke={colors.surface}
+            strokeWidth={1.5}
+          />
+        )}
       </G>
     </Svg>
   );

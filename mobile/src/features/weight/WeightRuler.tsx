@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -11,7 +11,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '@/design/components/AppText';
 import { createStylesHook, useTheme } from '@/design/theme';
@@ -115,6 +115,7 @@ export function WeightRuler({ value, valueText, min, max, dragPosition, onChange
             <RulerUnit key={unit} unit={unit} />
           ))}
         </Animated.View>
+        <EdgeFade />
         <View style={styles.indicator} />
       </View>
     </GestureDetector>
@@ -133,6 +134,22 @@ function RulerUnit({ unit }: { unit: number }): ReactNode {
         {unit}
       </AppText>
     </View>
+  );
+}
+
+function EdgeFade(): ReactNode {
+  const { surface } = useTheme().colors;
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <LinearGradient id={gradientId}>
+        <Stop offset={0} stopColor={surface} />
+        <Stop offset={0.25} stopColor={surface} stopOpacity={0} />
+        <Stop offset={0.75} stopColor={surface} stopOpacity={0} />
+        <Stop offset={1} stopColor={surface} />
+      </LinearGradient>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
   );
 }
 
