@@ -1,5 +1,10 @@
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
-import { API_URL, APP_URL, findChromium, getTestDatabaseUrl } from './support/environment';
+import {
+  createTestServerEnvironment,
+  DEV_SERVER_COMMAND,
+  getReadinessUrl,
+} from '@etappe/dev/scripts/devServer';
+import { API_URL, APP_URL, findChromium } from './support/environment';
 
 const LOCALES = ['de-DE', 'en-GB'];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -20,9 +25,9 @@ const screenshotProjects = LOCALES.flatMap((locale) =>
 
 const webServers: PlaywrightTestConfig['webServer'] = [
   {
-    command: 'cargo run --manifest-path server/Cargo.toml --example dev-server',
-    url: `${API_URL}/health/ready`,
-    env: { BIND_ADDRESS: `127.0.0.1:${new URL(API_URL).port}`, DATABASE_URL: getTestDatabaseUrl() },
+    command: DEV_SERVER_COMMAND,
+    url: getReadinessUrl(API_URL),
+    env: createTestServerEnvironment(API_URL),
     timeout: 900_000,
     reuseExistingServer: 'E2E_API_URL' in process.env,
     cwd: '..',

@@ -23,7 +23,10 @@ export async function createTestAccount(createDiary?: DiaryFactory) {
     readCode,
     createDiary(userId) {
       const { profile } = generateDemoDiary({ userId, now: new Date().toISOString(), dayCount: 1 });
-      return { profile: { ...profile, startWeightKg: null }, ...createDiary?.(userId) };
+      return {
+        profile: { ...profile, startWeightKg: null, reminderTime: '09:00' },
+        ...createDiary?.(userId),
+      };
     },
   });
   return { ...account, email };

@@ -16,10 +16,3 @@ export function findChromium(): string {
   if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH.');
   return executablePath;
 }
-
-/** The tests keep their accounts out of the dev database. */
-export function getTestDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
-  url.pathname = '/etappe_e2e';
-  return url.href;
-}

@@ -11,8 +11,6 @@ export interface Fixtures {
   openPhone: (account?: { email: string }) => Promise<Phone>;
 }
 
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-
 export const test = base.extend<Fixtures>({
   language: ({ locale }, provide) => provide(selectLanguage([locale?.slice(0, 2) ?? 'en'])),
   t: ({ language }, provide) => provide(createI18n(language).t),
@@ -29,8 +27,6 @@ export const test = base.extend<Fixtures>({
         if (location.protocol === 'http:') localStorage.setItem('apiUrl', apiUrl);
       }, API_URL);
       const phone = await createPhone(context, t);
-      const session = await context.newCDPSession(phone.page);
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
       if (account) await phone.signIn(account.email);
       return phone;
     });

@@ -1,4 +1,4 @@
-import { expect, type BrowserContext, type WebSocketRoute } from '@playwright/test';
+import { expect, type BrowserContext, type Locator, type WebSocketRoute } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Catalog } from '@/i18n/en';
 import { TEST_PASSWORD } from '@etappe/dev/accounts/createAccount';
@@ -7,6 +7,8 @@ import { API_URL } from './environment';
 /** Accepts the keys of every catalog, as `namespace:key`. */
 export type Translate = TFunction<['common', ...(keyof Catalog)[]]>;
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
+
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 export async function createPhone(context: BrowserContext, t: Translate) {
   let isOnline = true;
@@ -21,16 +23,16 @@ export async function createPhone(context: BrowserContext, t: Translate) {
   });
   const page = await context.newPage();
 
-  async function waitForScreen() {
-    await expect(page.getByRole('button').first()).toBeVisible();
-  }
+  const devToolsSession = await context.newCDPSession(page);
 
   return {
     page,
     /** Starts the app at `path`. */
     async launch(path = '/') {
-      await page.goto(path);
-      await waitForScreen();
+      await page.goto(path, { waitUntil: 'commit' });
+      // Every navigation resets the insets.
+      await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      await expect(page.getByRole('button').first()).toBeVisible();
     },
     /** A string must equal the button's label. */
     async press(name: string | RegExp) {
@@ -46,6 +48,15 @@ export async function createPhone(context: BrowserContext, t: Translate) {
       await page
         .getByRole('heading', { name: heading, exact: true })
         .evaluate((element) => element.parentElement?.scrollIntoView());
+    },
+    /** Drags from the centre of `locator` and rests before releasing, so that nothing coasts. */
+    async dragHorizontally(locator: Locator, distance: number) {
+      await locator.hover();
+      const box = await locator.evaluate((element) => element.getBoundingClientRect().toJSON() as DOMRect);
+      await page.mouse.down();
+      await page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 15 });
+      await page.waitForTimeout(200);
+      await page.mouse.up();
     },
     async fill(label: string, text: string) {
       await page.getByRole('textbox', { name: label, exact: true }).fill(text);

@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { MIN_TARGET_SIZE } from '@/design/tokens';
+import { scenarios } from './screens';
+import { expect, test } from './support/fixtures';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const TARGET_SELECTOR =
+  'button, [role=button], [role=tab], [role=radio], [role=checkbox], [role=link], [role=slider]';
+
+async function listAxeViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS).analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+function listSmallTargets(page: Page) {
+  return page
+    .locator(TARGET_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (elements: HTMLElement[], minSize) =>
+        elements
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map(
+            ({ ariaLabel, offsetWidth, offsetHeight }) =>
+              `${ariaLabel ?? ''}: ${offsetWidth} × ${offsetHeight}`,
+          ),
+      MIN_TARGET_SIZE,
+    );
+}
+
+// Targets are smallest on the narrowest phone.
+test.use({ viewport: { width: 320, height: 844 } });
+
+for (const [title, runScenario] of Object.entries(scenarios)) {
+  test(`${title}: every screen meets WCAG AA in both themes and has large targets`, async ({
+    openPhone,
+    t,
+    language,
+  }) => {
+    await runScenario({
+      openPhone,
+      t,
+      language,
+      async capture({ page }, screenName) {
+        for (const colorScheme of ['dark', 'light'] as const) {
+          await page.emulateMedia({ colorScheme });
+          await page.evaluate(
+            () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
+          );
+          expect.soft(await listAxeViolations(page), `${screenName}, ${colorScheme}`).toEqual([]);
+        }
+        expect.soft(await listSmallTargets(page), screenName).toEqual([]);
+      },
+    });
+  });
+}
