@@ -168,12 +168,13 @@ export function createAccountManager(services: Services): AccountManager {
 
     async deleteAccount() {
       if (!account) throw new Error('deleteAccount requires a signed-in account');
-      const { accountApi } = account.apis;
+      const { apis, syncEngine } = account;
       await updateSession(session, { isDeletionRequested: true });
       try {
-        await accountApi.deleteAccount();
+        await apis.accountApi.deleteAccount();
       } catch (error) {
-        // An earlier request has succeeded, but its response was lost.
+        // If only the response was lost, this sync gets `account_deleted` and completes the deletion.
+        syncEngine.requestSync();
         if (!hasErrorCode(error, 'account_deleted')) throw error;
       }
       await mutex.runExclusive(() => endSession({ shouldRemoveDiary: true, reason: 'accountDeleted' }));

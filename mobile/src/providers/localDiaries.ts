@@ -14,6 +14,7 @@ export async function listLocalDiaries({ databaseFiles, secureStore }: Services)
 /** Deletes everything that this phone holds of an account that is not open. */
 export async function removeLocalDiary(services: Services, userId: string): Promise<void> {
   services.documents.deleteTemporaryFiles();
+  services.photoPicker.deleteCachedImages();
   // The database goes after the photos: while it exists, Welcome offers to repeat an interrupted removal.
   await services.getPhotoFiles(userId).deleteAllFiles();
   await deleteAccountDatabase(services, userId);

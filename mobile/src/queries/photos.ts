@@ -1,5 +1,6 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { findNearestWeightEntry } from '@/db/repositories/nearestWeight';
 import type { PhotoInput } from '@/db/repositories/photos';
 import {
@@ -52,7 +53,8 @@ export function useNearestWeightEntry(timestamp: Timestamp): UseQueryResult<Weig
 /** Downloads the file if necessary. The data is null if the file exists neither here nor on the server. */
 export function usePhotoUri(photo: Photo, size: PhotoSize): UseQueryResult<string | null> {
   const { loadPhotoFile, photoFiles } = useAccount();
-  return useQuery({
+  const { network } = useServices();
+  const query = useQuery({
     queryKey: ['photoUri', getPhotoFileName(photo), size],
     async queryFn() {
       const fileName = await loadPhotoFile(photo);
@@ -62,6 +64,12 @@ export function usePhotoUri(photo: Photo, size: PhotoSize): UseQueryResult<strin
     staleTime: ({ state }) => (state.data ? Infinity : 0),
     refetchInterval: ({ state }) => state.status === 'error' && DOWNLOAD_RETRY_INTERVAL_MS,
   });
+
+  const { isError, refetch } = query;
+  useEffect(() => {
+    if (isError) return network.addReconnectListener(() => void refetch());
+  }, [isError, network, refetch]);
+  return query;
 }
 
 /** The image of a pick that Android interrupted by restarting the app. */

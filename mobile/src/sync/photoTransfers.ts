@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '@/api/apiError';
+import { ApiError, hasErrorCode, isConnectionError } from '@/api/apiError';
 import {
   detachFromCloud,
   findNextUpload,
@@ -21,7 +21,7 @@ async function uploadFile(
     return { uploadState: 'uploaded', remoteKey: key, uploadErrorCode: null };
   } catch (error) {
     // These say nothing about the photo, which stays pending until the next sync.
-    if (hasErrorCode(error, 'offline', 'invalid_response', 'invalid_refresh_token')) throw error;
+    if (isConnectionError(error) || hasErrorCode(error, 'invalid_refresh_token')) throw error;
     return {
       uploadState: 'failed',
       uploadErrorCode: error instanceof ApiError ? error.code : 'file_missing',

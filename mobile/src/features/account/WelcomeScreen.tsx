@@ -104,8 +104,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   screen: { backgroundColor: colors.background },
   page: { flexGrow: 1 },
   // The overlap hides a seam between the header and the drawing at fractional pixel heights.
-  header: { marginBottom: -1, paddingHorizontal: spacing.xl, backgroundColor: colors.header },
+  header: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    marginBottom: -1,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.header,
+  },
   tagline: { fontSize: 18, lineHeight: 25 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  disclaimer: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  disclaimer: { paddingHorizontal: spacing.sm },
 }));

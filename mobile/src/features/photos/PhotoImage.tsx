@@ -64,4 +64,4 @@ export function PhotoImage({ photo, size, contentFit = 'cover' }: Props): ReactN
   );
 }
 
-const styles = StyleSheet.create({ image: { pointerEvents: 'none' }, placeholder: { padding: spacing.md } });
+const styles = StyleSheet.create({ image: { pointerEvents: 'none' }, placeholder: { padding: spacing.xl } });

@@ -43,11 +43,11 @@ export const legalCatalog: Catalog['legal'] = {
       },
       {
         title: 'Gruppen',
-        text: 'Trittst du einer Gruppe bei, sehen die Mitglieder deinen Anzeigenamen, deine Beiträge und, wenn du es einschaltest, deine Gewichtsveränderung in Prozent. Meldet ein Mitglied einen Beitrag, erhalten wir ihn zur Prüfung.',
+        text: 'Trittst du einer Gruppe bei, sehen die Mitglieder deinen Anzeigenamen, deine Beiträge und, wenn du es einschaltest, deine Gewichtsveränderung in Prozent. Meldet ein Mitglied einen Beitrag, erhalten wir seinen Text per E-Mail zur Prüfung.',
       },
       {
         title: 'Technische Daten',
-        text: 'Um Missbrauch zu begrenzen, speichern wir bei Registrierung, Anmeldung und Änderung deiner Zugangsdaten kurzzeitig einen Hash deiner IP-Adresse. Die Protokolle des Servers enthalten Kennungen, aber nie Tagebuchinhalte oder E-Mail-Adressen. Rechtsgrundlage ist unser berechtigtes Interesse an einem sicheren Betrieb (Art. 6 Abs. 1 lit. f DSGVO).',
+        text: 'Um Missbrauch zu begrenzen, speichern wir bei Registrierung, Anmeldung, Gruppenbeitritt und Änderung deiner Zugangsdaten kurzzeitig einen Hash deiner IP-Adresse. Die Protokolle des Servers enthalten Kennungen, aber nie Tagebuchinhalte oder E-Mail-Adressen. Rechtsgrundlage ist unser berechtigtes Interesse an einem sicheren Betrieb (Art. 6 Abs. 1 lit. f DSGVO).',
       },
       {
         title: 'Speicherort und Empfänger',
@@ -55,7 +55,7 @@ export const legalCatalog: Catalog['legal'] = {
       },
       {
         title: 'Speicherdauer',
-        text: 'Wir speichern deine Daten, bis du sie löschst. Von einem gelöschten Eintrag bleiben nur Kennung, Art und Löschzeitpunkt, damit deine anderen Handys nachziehen können. Löschst du dein Konto, verschwinden alle deine Daten aus dem laufenden System; Sicherungskopien laufen später ab. Kopien auf deinen anderen Handys bleiben, bis du sie dort entfernst.',
+        text: 'Wir speichern deine Daten, bis du sie löschst. Von einem gelöschten Eintrag bleiben nur Kennung, Art und Löschzeitpunkt, damit deine anderen Handys nachziehen können. Löschst du dein Konto, verschwinden alle deine Daten aus dem laufenden System; Sicherungskopien werden nach 30 Tagen gelöscht. Kopien auf deinen anderen Handys bleiben, bis du sie dort entfernst.',
       },
       {
         title: 'Deine Rechte',

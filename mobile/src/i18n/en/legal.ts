@@ -41,11 +41,11 @@ export const legalCatalog = {
       },
       {
         title: 'Groups',
-        text: 'If you join a group, its members see your display name, your posts and, if you turn it on, your weight change in percent. If a member reports a post, we receive it for review.',
+        text: 'If you join a group, its members see your display name, your posts and, if you turn it on, your weight change in percent. If a member reports a post, we receive its text by e-mail for review.',
       },
       {
         title: 'Technical data',
-        text: 'To limit abuse, we keep a keyed hash of your IP address for a short time when you sign up, sign in or change a credential. The server’s logs hold IDs, never diary content or e-mail addresses. The legal basis is our legitimate interest in a secure service (Art. 6(1)(f) GDPR).',
+        text: 'To limit abuse, we keep a keyed hash of your IP address for a short time when you sign up, sign in, change a credential or join a group. The server’s logs hold IDs, never diary content or e-mail addresses. The legal basis is our legitimate interest in a secure service (Art. 6(1)(f) GDPR).',
       },
       {
         title: 'Where it is, and who receives it',
@@ -53,7 +53,7 @@ export const legalCatalog = {
       },
       {
         title: 'How long we keep it',
-        text: 'We keep your data until you delete it. Of a deleted entry, only its ID, its kind and the time of deletion remain, so that your other phones can follow. Deleting your account removes all of your data from the live system; backups expire later. Copies on your other phones remain until you remove them there.',
+        text: 'We keep your data until you delete it. Of a deleted entry, only its ID, its kind and the time of deletion remain, so that your other phones can follow. Deleting your account removes all of your data from the live system; backups are deleted after 30 days. Copies on your other phones remain until you remove them there.',
       },
       {
         title: 'Your rights',

@@ -3,6 +3,7 @@ import { listRejectedChanges } from '@/db/repositories/pendingChanges';
 import { deletePhoto, insertPhoto, listPhotos, updatePhoto } from '@/db/repositories/photos';
 import type { StorageMode } from '@/domain/photos';
 import { createPhotoFileName, getPhotoStatus } from '@/domain/photos';
+import { getOpenAccount, startSignedInManager } from '@/testing/fakeAccount';
 import { FAKE_JPEG_BYTES } from '@etappe/dev/fakes/photoServices';
 import { addPhone, createPhones, syncInOrder, type SyncedPhone } from './syncedPhones';
 
@@ -196,4 +197,15 @@ describe('from cloud to device', () => {
     expect(await readPhotoState(first)).toEqual({ statuses: ['uploaded'], fileCount: 1 });
     expect(server.photoObjects.size).toBe(1);
   });
+});
+
+test('attaches the file of a cloud photo again after the database key is lost', async () => {
+  const { second } = await createPhonesWithCloudPhoto();
+  second.secureStore.items.clear();
+
+  const { database } = getOpenAccount(await startSignedInManager(second));
+
+  expect(await listPhotos(database)).toMatchObject([
+    { id: photo.id, localUri: expect.any(String) as string },
+  ]);
 });
