@@ -1,13 +1,9 @@
 import { expect } from '@playwright/test';
-import { createGroup, postMessage, postMilestone } from '@etappe/dev/accounts/groups';
-import { createDemoAccount } from '../support/accounts';
+import { createDemoGroup, DEMO_MESSAGES } from '@etappe/dev/accounts/demoGroup';
+import { createGroup, postMessage } from '@etappe/dev/accounts/groups';
+import { apiServices, createDemoAccount, readCode } from '../support/accounts';
 import { createNamedAccount, NINE_NAMES, submitInviteCode } from '../support/group';
 import type { Scenarios } from '../support/scenario';
-
-const MESSAGES = {
-  de: ['Stark, Mira! Ich freue mich für dich.', 'Wer kommt am Sonntag mit spazieren?', 'Ich bin dabei!'],
-  en: ['Well done, Mira! So happy for you.', 'Who is up for a walk on Sunday?', 'Count me in!'],
-} as const;
 
 export const groupScenarios: Scenarios = {
   async 'group: creating one'({ openPhone, capture, t }) {
@@ -43,18 +39,9 @@ export const groupScenarios: Scenarios = {
   },
 
   async 'group: conversation'({ openPhone, capture, t, language }) {
-    const [anna, mira, jonas, selin] = await Promise.all([
-      createDemoAccount(),
-      createNamedAccount('Mira'),
-      createNamedAccount('Jonas'),
-      createNamedAccount('Selin'),
-    ]);
-    const [praise, question, reply] = MESSAGES[language];
-    await createGroup(anna, [mira, jonas, selin]);
-    await postMilestone(mira, -10);
-    await postMessage(jonas, praise);
-    await postMessage(selin, question);
-    await postMessage(anna, reply);
+    const anna = await createDemoAccount();
+    await createDemoGroup(apiServices, readCode, anna, language);
+    const [, question, reply] = DEMO_MESSAGES[language];
     const phone = await openPhone(anna);
     const { page } = phone;
 
@@ -90,13 +77,13 @@ export const groupScenarios: Scenarios = {
     const [owner = account, ...members] = await Promise.all(NINE_NAMES.map(createNamedAccount));
     await createGroup(owner, [...members, account], 'Die unermüdlichen Sonntagsspaziergänger');
     for (const member of members)
-      await postMessage(member, `${MESSAGES[language].join(' ')} ${'W'.repeat(60)}`);
+      await postMessage(member, `${DEMO_MESSAGES[language].join(' ')} ${'W'.repeat(60)}`);
     const phone = await openPhone(account);
     const { page } = phone;
 
     await phone.openTab(t('tabs.group'));
     await expect(page.getByText('WWW').first()).toBeVisible();
-    await phone.fill(t('group:composer.label'), MESSAGES[language][0].repeat(9));
+    await phone.fill(t('group:composer.label'), DEMO_MESSAGES[language][0].repeat(9));
     await capture(phone, 'group-feed-full');
 
     await phone.press(t('group:details.open'));

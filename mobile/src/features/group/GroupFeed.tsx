@@ -103,4 +103,6 @@ export function GroupFeed({ group, query, footer }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -13,6 +13,7 @@ import { Illustration } from '@/design/components/Illustration';
 import { Column } from '@/design/components/Layout';
 import { ListCard } from '@/design/components/ListCard';
 import { ListRow } from '@/design/components/ListRow';
+import { spacing } from '@/design/tokens';
 import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import { MAX_GROUP_SIZE } from '@/domain/group';
 import { useGroupAction } from './useGroupAction';
@@ -34,7 +35,7 @@ export function GroupIntro({ departureReason }: Pick<GroupState, 'departureReaso
           }}
         />
       )}
-      <Column gap="sm" justify="center" style={styles.summary}>
+      <Column gap="md" justify="center" style={styles.summary}>
         {!departureReason && !isCompact && <Illustration icon={Users} />}
         <AppText role="heading" variant="cardTitle" align="center">
           {t('intro.title')}
@@ -53,4 +54,4 @@ export function GroupIntro({ departureReason }: Pick<GroupState, 'departureReaso
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1 } });
+const styles = StyleSheet.create({ summary: { flexGrow: 1, paddingHorizontal: spacing.sm } });
