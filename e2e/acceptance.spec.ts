@@ -1,5 +1,7 @@
 import { addDays } from '@/domain/dates';
 import { createTherapy } from '@/testing/diaryRows';
+import { createCloudPhoto } from '@/testing/photoRows';
+import { TEST_PASSWORD } from '@etappe/dev/accounts/createAccount';
 import { createGroup } from '@etappe/dev/accounts/groups';
 import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
 import { createDemoAccount, createTestAccount } from './support/accounts';
@@ -9,6 +11,13 @@ import { createReportPdf } from './support/documents';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createNamedAccount, NINE_NAMES, submitInviteCode } from './support/group';
+import {
+  addPhoto,
+  createCameraJpeg,
+  hasStoredObject,
+  listServerPhotos,
+  switchPhotoMode,
+} from './support/photos';
 
 test('1: two weights appear in the chart and as a change on Home', async ({ openPhone }) => {
   const phone = await openPhone(await createTestAccount());
@@ -60,6 +69,33 @@ test("4: a second check-in updates the day's record", async ({ openPhone }) => {
   await expect
     .poll(() => pullRecordData(account.apis, 'check_in'))
     .toMatchObject([{ date: getToday(), mood: 5 }]);
+});
+
+test('5: a device-only photo never reaches the server', async ({ openPhone }) => {
+  const account = await createTestAccount();
+  const phone = await openPhone(account);
+  const requestedUrls: string[] = [];
+  phone.page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await addPhoto(phone, 'Device only');
+
+  await expect(phone.page.getByText('Device only', { exact: true })).toBeVisible();
+  await phone.launch();
+  await expect(phone.page.getByText('Synced')).toBeVisible();
+  expect(requestedUrls).not.toContain(`${API_URL}/photos`);
+  expect(await listServerPhotos(account.apis)).toEqual([]);
+});
+
+test('6: a photo switched to the cloud offline uploads after reconnecting', async ({ openPhone }) => {
+  const phone = await openPhone(await createTestAccount());
+  await addPhoto(phone, 'Device only');
+  await phone.setOnline(false);
+
+  await switchPhotoMode(phone, 'Cloud');
+  await expect(phone.page.getByText('Upload pending')).toBeVisible();
+  await phone.setOnline(true);
+
+  await expect(phone.page.getByText('Uploaded', { exact: true })).toBeVisible();
 });
 
 test('7: the PDF has the chart, the tables, the open questions and the disclaimer', async ({
@@ -120,6 +156,29 @@ test('9: an eleventh member is refused', async ({ openPhone, t }) => {
   await submitInviteCode(phone, t, inviteCode);
 
   await expect(phone.page.getByText('Group is full')).toBeVisible();
+});
+
+test('10: deleting the account removes its rows and objects', async ({ openPhone }) => {
+  const account = await createTestAccount(() => ({
+    photos: [createCloudPhoto('2026-07-12', createCameraJpeg())],
+  }));
+  const [record] = await listServerPhotos(account.apis);
+  const remoteKey = String(record?.data?.remoteKey);
+  expect(hasStoredObject(remoteKey)).toBe(true);
+  const phone = await openPhone(account);
+
+  await phone.press('Settings');
+  await phone.press('Delete account');
+  await phone.fill('Type DELETE to confirm', 'DELETE');
+  await phone.press('Delete account permanently');
+
+  await phone.press('Sign in');
+  await phone.fill('E-mail address', account.email);
+  await phone.fill('Password', TEST_PASSWORD);
+  await phone.press('Sign in');
+  await expect(phone.page.getByText('The e-mail address or the password is incorrect.')).toBeVisible();
+  await expect(account.apis.syncApi.pullRecords(null)).rejects.toMatchObject({ code: 'account_deleted' });
+  expect(hasStoredObject(remoteKey)).toBe(false);
 });
 
 test('11: a weight added offline survives a relaunch and syncs later', async ({ openPhone }) => {

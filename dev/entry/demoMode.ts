@@ -4,6 +4,7 @@ import type { Services } from '@/providers/services';
 import { createAccount } from '../accounts/createAccount';
 import { DEMO_LOGIN } from '../accounts/demoLogin';
 import { generateDemoDiary } from '../demo/demoDiary';
+import { generateDemoPhotos } from '../demo/demoPhotos';
 import { createFakeApiServices } from '../fakes/apiServices';
 import { createFakeServer } from '../fakes/server/fakeServer';
 import { readLatestCode } from '../fakes/server/verifications';
@@ -11,6 +12,9 @@ import { showCodeNotice } from './DevNotice';
 
 /** The fake server is empty after every launch. A fixed ID lets the phone find its database again. */
 const DEMO_USER_ID = '00000000-0000-4000-8000-000000000001';
+
+/** The photos are drawn at every launch, which is slow on a phone. */
+const DEMO_PHOTO_COUNT = 4;
 
 /** Replaces the APIs by the in-memory server and signs in to the demo diary. */
 export function startDemo(baseServices: Services): { services: Services; signIn: Promise<void> } {
@@ -24,8 +28,15 @@ export function startDemo(baseServices: Services): { services: Services; signIn:
     const { apis, password, ...signInResult } = await createAccount(services, {
       ...DEMO_LOGIN,
       readCode: (email) => readLatestCode(server, email),
-      createDiary: (userId) =>
-        generateDemoDiary({ userId, now: clock.now(), timeZone, language: selectLanguage(languageCodes) }),
+      createDiary(userId) {
+        const diary = generateDemoDiary({
+          userId,
+          now: clock.now(),
+          timeZone,
+          language: selectLanguage(languageCodes),
+        });
+        return { ...diary, photos: generateDemoPhotos(diary, DEMO_PHOTO_COUNT) };
+      },
     });
     server.mailListeners.add(({ to, code }) => showCodeNotice(to, code));
     const accountManager = createAccountManager(services);

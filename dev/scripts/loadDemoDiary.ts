@@ -4,6 +4,7 @@ import { createAccount } from '../accounts/createAccount';
 import { DEMO_LOGIN } from '../accounts/demoLogin';
 import { createCodeReader } from '../accounts/devServerMail';
 import { generateDemoDiary } from '../demo/demoDiary';
+import { generateDemoPhotos } from '../demo/demoPhotos';
 
 async function hasDemoAccount({ authApi, createAuthorizedApis }: ApiServices): Promise<boolean> {
   try {
@@ -22,7 +23,10 @@ async function loadDemoDiary(apiUrl: string): Promise<void> {
     await createAccount(apiServices, {
       ...DEMO_LOGIN,
       readCode: createCodeReader(apiUrl),
-      createDiary: (userId) => generateDemoDiary({ userId, now: new Date().toISOString() }),
+      createDiary(userId) {
+        const diary = generateDemoDiary({ userId, now: new Date().toISOString() });
+        return { ...diary, photos: generateDemoPhotos(diary) };
+      },
     });
   }
   console.log(`\nDemo login: ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}\n`);

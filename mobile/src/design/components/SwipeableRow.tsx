@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStylesHook, useTheme } from '../theme';
 import { spacing } from '../tokens';
 import { AppText } from './AppText';
@@ -20,8 +20,24 @@ export function SwipeableRow({ label, onPress, onDelete, children }: Props): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
+
+  // A virtualised list reuses this row for another entry, which must not appear swiped.
+  useEffect(() => {
+    if (isSwipedRef.current) swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [label]);
+
   return (
     <Swipeable
+      ref={swipeableRef}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipedRef.current = false;
+      }}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Touchable
@@ -44,7 +60,9 @@ export function SwipeableRow({ label, onPress, onDelete, children }: Props): Rea
       <View style={styles.background}>
         <Touchable
           label={label}
-          onPress={onPress}
+          onPress={() => {
+            if (!isSwipedRef.current) onPress();
+          }}
           accessibilityActions={[{ name: 'delete', label: t('delete') }]}
           onAccessibilityAction={() => onDelete()}
           style={styles.row}
