@@ -25,19 +25,23 @@ export function startDemo(baseServices: Services): { services: Services; signIn:
 
   async function signIn(): Promise<void> {
     const { timeZone, languageCodes } = localization.getDeviceLocale();
-    const { apis, password, ...signInResult } = await createAccount(services, {
+    const language = selectLanguage(languageCodes);
+    const readCode = (email: string): string => readLatestCode(server, email);
+    const account = await createAccount(services, {
       ...DEMO_LOGIN,
-      readCode: (email) => readLatestCode(server, email),
+      readCode,
       createDiary(userId) {
         const diary = generateDemoDiary({
           userId,
           now: clock.now(),
           timeZone,
-          language: selectLanguage(languageCodes),
+          language,
         });
         return { ...diary, photos: generateDemoPhotos(diary, DEMO_PHOTO_COUNT) };
       },
     });
+    await createDemoGroup(services, readCode, account, language);
+    const { apis, password, ...signInResult } = account;
     server.mailListeners.add(({ to, code }) => showCodeNotice(to, code));
     const accountManager = createAccountManager(services);
     await accountManager.completeSignIn(signInResult);

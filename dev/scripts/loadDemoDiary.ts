@@ -20,14 +20,16 @@ async function hasDemoAccount({ authApi, createAuthorizedApis }: ApiServices): P
 async function loadDemoDiary(apiUrl: string): Promise<void> {
   const apiServices = createHttpApiServices(apiUrl);
   if (!(await hasDemoAccount(apiServices))) {
-    await createAccount(apiServices, {
+    const readCode = createCodeReader(apiUrl);
+    const account = await createAccount(apiServices, {
       ...DEMO_LOGIN,
-      readCode: createCodeReader(apiUrl),
+      readCode,
       createDiary(userId) {
         const diary = generateDemoDiary({ userId, now: new Date().toISOString() });
         return { ...diary, photos: generateDemoPhotos(diary) };
       },
     });
+    await createDemoGroup(apiServices, readCode, account);
   }
   console.log(`\nDemo login: ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}\n`);
 }

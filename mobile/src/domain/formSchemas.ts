@@ -42,3 +42,8 @@ export function createWeightInputSchema(unit: WeightUnit): v.GenericSchema<strin
 export function createNullableWeightInputSchema(unit: WeightUnit): v.GenericSchema<string, number | null> {
   return v.pipe(v.string(), v.transform(toNullableText), v.nullable(createWeightInputSchema(unit)));
 }
+
+export const confirmationSchema = v.pipe(
+  v.boolean(),
+  v.check((isChecked) => isChecked, 'confirmationRequired'),
+);

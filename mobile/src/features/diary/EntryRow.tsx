@@ -26,7 +26,7 @@ export function EntryRow({ timestamp, details, value, valueCaption, onPress, onD
   const subtitle = joinLabels([locale.formatTime(timestamp), ...details]);
   return (
     <SwipeableRow
-      label={joinLabels([title, value, valueCaption, subtitle], ', ')}
+      label={joinLabels([title, subtitle, value, valueCaption], ', ')}
       onPress={onPress}
       onDelete={onDelete}
     >

@@ -36,7 +36,7 @@ export function CheckInWeekCard({ week, checkIns }: { week: DateRange; checkIns:
         </Column>
         <Chevron />
       </Row>
-      <Row justify="space-between">
+      <Row aria-hidden justify="space-between">
         {listDates(week).map((date) => (
           <WeekDay key={date} date={date} mood={checkInsByDate.get(date)?.mood} />
         ))}

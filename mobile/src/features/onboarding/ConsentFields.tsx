@@ -8,12 +8,12 @@ import { AppText } from '@/design/components/AppText';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { CheckboxRow } from '@/design/components/CheckboxRow';
+import { confirmationSchema } from '@/domain/formSchemas';
 import { useValidationMessage } from '../forms/useValidationMessage';
 
 /** Recorded with the consent. Change it whenever the meaning of the consent texts changes. */
 export const CONSENT_VERSION = '2027-01';
 
-const confirmationSchema = v.pipe(v.boolean(), v.value<boolean, true, string>(true, 'confirmationRequired'));
 const formSchema = v.object({ disclaimer: confirmationSchema, consent: confirmationSchema });
 
 type ConsentValues = v.InferInput<typeof formSchema>;
