@@ -24,14 +24,13 @@ export async function createPhone(context: BrowserContext, t: Translate) {
   const page = await context.newPage();
 
   const devToolsSession = await context.newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
   return {
     page,
     /** Starts the app at `path`. */
     async launch(path = '/') {
-      await page.goto(path, { waitUntil: 'commit' });
-      // Every navigation resets the insets.
-      await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      await page.goto(path);
       await expect(page.getByRole('button').first()).toBeVisible();
     },
     /** A string must equal the button's label. */

@@ -57,13 +57,14 @@ export function Toast({ message, action, onClose }: ToastOptions & { onClose: ()
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
-    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: 18,
     boxShadow: '0 8px 24px rgba(11, 18, 32, 0.25)',
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  message: { flexGrow: 1, padding: spacing.lg },
+  action: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg },
   actionText: { textDecorationLine: 'underline' },
 });

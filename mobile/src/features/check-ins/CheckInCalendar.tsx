@@ -7,9 +7,9 @@ import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
 import { IconButton } from '@/design/components/IconButton';
 import { Column, Row } from '@/design/components/Layout';
-import { MAX_GRID_FONT_SCALE, spacing } from '@/design/tokens';
-import { useIsCompactLayout } from '@/design/useIsCompactLayout';
-import { listCalendarWeeks } from '@/domain/calendarMonth';
+import { MAX_GRID_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/design/tokens';
+import { useCardContentWidth } from '@/design/useCardContentWidth';
+import { DAYS_PER_WEEK, listCalendarWeeks } from '@/domain/calendarMonth';
 import { addMonths, getMonthStart, type LocalDate } from '@/domain/dates';
 import type { CheckIn } from '@/domain/entities';
 import { MIN_ENTRY_DATE } from '@/domain/limits';
@@ -26,6 +26,7 @@ interface Props {
 export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSelect }: Props): ReactNode {
   const { t } = useTranslation('checkIns', { keyPrefix: 'calendar' });
   const { today, firstWeekday, formatDate } = useLocale();
+  const isNarrow = useCardContentWidth() < DAYS_PER_WEEK * MIN_TARGET_SIZE;
   const monthStart = getMonthStart(selectedDate);
   const weeks = listCalendarWeeks(monthStart, firstWeekday);
   const fullWeek = (weeks[1] ?? []).filter((date) => date !== null);
@@ -36,7 +37,7 @@ export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSele
   }
 
   return (
-    <Card gap="xs" style={[styles.card, useIsCompactLayout() && styles.compactCard]}>
+    <Card gap="xs" style={[styles.card, isNarrow && styles.narrowCard]}>
       <Row justify="space-between">
         <IconButton
           label={t('previousMonth')}
@@ -102,6 +103,6 @@ export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSele
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
   // Seven targets of 44 pt need almost the whole width of a 320 pt phone.
-  compactCard: { marginHorizontal: -spacing.md, paddingHorizontal: 2 },
+  narrowCard: { marginHorizontal: -spacing.md, paddingHorizontal: 2 },
   legend: { paddingLeft: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Badge } from '@/design/components/Badge';
 import { Card } from '@/design/components/Card';
@@ -30,7 +31,7 @@ export function SiteField({ form, usage }: { form: InjectionFormHandle; usage: S
   return (
     <Card>
       <Row gap="sm" justify="space-between" wrap>
-        <Column>
+        <Column style={styles.heading}>
           <AppText variant="bodyStrong">{site ? t(`sites.${site}`) : t('noSite')}</AppText>
           {site && (
             <AppText variant="caption" color="secondaryText">
@@ -44,3 +45,5 @@ export function SiteField({ form, usage }: { form: InjectionFormHandle; usage: S
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { maxWidth: '100

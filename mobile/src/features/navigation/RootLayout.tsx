@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from '@/design/components/ConfirmProvider';
 import { ToastProvider } from '@/design/components/ToastProvider';
 import { useTheme } from '@/design/theme';
@@ -35,21 +36,23 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <ToastProvider>
-        <ConfirmProvider>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Protected guard={status === 'signedIn'}>
-              <Stack.Screen name="(signed-in)" />
-            </Stack.Protected>
-            <Stack.Protected guard={status === 'signedOut'}>
-              <Stack.Screen name="(public)" />
-            </Stack.Protected>
-            <Stack.Protected guard={status === 'databaseError'}>
-              <Stack.Screen name="database-error" />
-            </Stack.Protected>
-          </Stack>
-        </ConfirmProvider>
-      </ToastProvider>
+      <SafeAreaProvider>
+        <ToastProvider>
+          <ConfirmProvider>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Protected guard={status === 'signedIn'}>
+                <Stack.Screen name="(signed-in)" />
+              </Stack.Protected>
+              <Stack.Protected guard={status === 'signedOut'}>
+                <Stack.Screen name="(public)" />
+              </Stack.Protected>
+              <Stack.Protected guard={status === 'databaseError'}>
+                <Stack.Screen name="database-error" />
+              </Stack.Protected>
+            </Stack>
+          </ConfirmProvider>
+        </ToastProvider>
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
