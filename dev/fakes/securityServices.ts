@@ -32,7 +32,7 @@ function createFakeDeviceLock(): FakeDeviceLock {
   };
 }
 
-export function createFakePasskeys(): FakePasskeys {
+function createFakePasskeys(): FakePasskeys {
   const state: FakePasskeys['state'] = { isPromptAccepted: true, credentialId: null };
   return {
     state,

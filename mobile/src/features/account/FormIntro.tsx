@@ -6,6 +6,7 @@ import { IconTile } from '@/design/components/IconTile';
 import { Column } from '@/design/components/Layout';
 import type { Accent } from '@/design/theme';
 import { spacing } from '@/design/tokens';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface Props {
   icon: LucideIcon;
@@ -15,9 +16,10 @@ interface Props {
 }
 
 export function FormIntro({ icon, accent, title, message }: Props): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
     <Column gap="md" style={styles.intro}>
-      <IconTile icon={icon} accent={accent} size={56} />
+      {!isShortScreen && <IconTile icon={icon} accent={accent} size={56} />}
       <Column gap="xs">
         <AppText role="heading" variant="screenTitle">
           {title}

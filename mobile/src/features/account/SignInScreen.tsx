@@ -8,14 +8,12 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
-import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { currentPasswordSchema, emailSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useSignIn, useSignInWithPasskey } from '@/queries/auth';
-import { useGoBack } from '../navigation/useGoBack';
+import { AuthFormScreen } from './AuthFormScreen';
 import { EmailField, PasswordField } from './CredentialFields';
 import { FormIntro } from './FormIntro';
-import { RequestErrorBanner } from './RequestErrorBanner';
 import { useExclusiveRequest } from './useExclusiveRequest';
 
 const signInSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
@@ -24,7 +22,6 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation('account');
   const { passkeys } = useServices();
   const router = useRouter();
-  const goBack = useGoBack();
   const { runRequest, error } = useExclusiveRequest();
   const signIn = useSignIn();
   const signInWithPasskey = useSignInWithPasskey();
@@ -35,14 +32,11 @@ export function SignInScreen(): ReactNode {
   const submitForm = (): void => runRequest(handleSubmit((values) => signIn.mutateAsync(values)));
 
   return (
-    <ScrollScreen
-      onBack={goBack}
-      footer={
-        <>
-          <RequestErrorBanner error={error} />
-          <Button label={t('signIn.action')} loading={signIn.isPending} onPress={submitForm} />
-        </>
-      }
+    <AuthFormScreen
+      submitLabel={t('signIn.action')}
+      isSubmitting={signIn.isPending}
+      error={error}
+      onSubmit={submitForm}
     >
       <FormIntro icon={BookOpen} title={t('signIn.title')} message={t('signIn.message')} />
       <Card>
@@ -74,6 +68,6 @@ export function SignInScreen(): ReactNode {
           onPress={() => runRequest(signInWithPasskey.mutateAsync)}
         />
       )}
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }

@@ -8,8 +8,9 @@ import { ListCard } from '@/design/components/ListCard';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { SwitchRow } from '@/design/components/SwitchRow';
 import { useSignOut } from '@/queries/auth';
-import { useUnsyncedData } from '@/queries/sync';
+import { useSyncStatus, useUnsyncedData } from '@/queries/sync';
 import { useGoBack } from '../navigation/useGoBack';
+import { AccountDeletedScreen } from './AccountDeletedScreen';
 import { FormIntro } from './FormIntro';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { useDiaryRemoval } from './useDiaryRemoval';
@@ -17,6 +18,8 @@ import { useDiaryRemoval } from './useDiaryRemoval';
 export function SignOutScreen(): ReactNode {
   const { t } = useTranslation('account');
   const { describeLoss, confirmRemoval } = useDiaryRemoval();
+  const { errorCode } = useSyncStatus();
+  const goBack = useGoBack();
   const signOut = useSignOut();
   const { data: unsyncedData = null, isPending } = useUnsyncedData();
   const [shouldRemoveDiary, setShouldRemoveDiary] = useState(false);
@@ -27,16 +30,18 @@ export function SignOutScreen(): ReactNode {
       signOut.mutate({ shouldRemoveDiary });
   }
 
+  // Without an account there is no signing in again, so this diary would stay locked for good.
+  if (errorCode === 'account_deleted') return <AccountDeletedScreen />;
   return (
     <ScrollScreen
-      onBack={useGoBack()}
+      onBack={goBack}
       footer={
         <>
           <RequestErrorBanner error={signOut.error} />
           <Button
             label={t(shouldRemoveDiary ? 'signOut.actionWithRemoval' : 'signOut.action')}
             variant={shouldRemoveDiary ? 'destructive' : 'primary'}
-            loading={signOut.isPending}
+            loading={signOut.isPending || (shouldRemoveDiary && isPending)}
             onPress={() => void confirmSignOut()}
           />
         </>
@@ -48,11 +53,10 @@ export function SignOutScreen(): ReactNode {
           title={t('signOut.removeDiary')}
           subtitle={t('signOut.removeDiaryHint')}
           value={shouldRemoveDiary}
-          disabled={isPending}
           onChange={setShouldRemoveDiary}
         />
       </ListCard>
-      {shouldRemoveDiary && (
+      {shouldRemoveDiary && !isPending && (
         <Banner accent={hasLoss ? 'error' : 'primary'} message={describeLoss(unsyncedData)} />
       )}
     </ScrollScreen>

@@ -1,24 +1,19 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { usePreventRemove } from 'expo-router';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { ListRow } from '@/design/components/ListRow';
-import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useConfirmSignUp, useStartSignUp } from '@/queries/auth';
 import { LegalLinks } from '../legal/LegalLinks';
-import { useGoBack } from '../navigation/useGoBack';
-import { CodeStep } from './CodeStep';
+import { AuthFormScreen } from './AuthFormScreen';
 import { EmailField, MethodField, PasswordField } from './CredentialFields';
 import { FormIntro } from './FormIntro';
-import { RequestErrorBanner } from './RequestErrorBanner';
 import { useExclusiveRequest } from './useExclusiveRequest';
 import { useVerification } from './useVerification';
 
@@ -39,7 +34,6 @@ type SignUpOutput = v.InferOutput<typeof signUpSchema>;
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation('account');
   const { passkeys } = useServices();
-  const goBack = useGoBack();
   const { runRequest, error } = useExclusiveRequest();
   const startSignUp = useStartSignUp();
   const { requestCode, pending } = useVerification<SignUpOutput>(
@@ -52,18 +46,14 @@ export function SignUpScreen(): ReactNode {
   });
   const usesPassword = useWatch({ control, name: 'method' }) === 'password';
   const submitForm = (): void => runRequest(handleSubmit(requestCode));
-  usePreventRemove(pending !== null, () => pending?.cancel());
 
-  if (pending) return <CodeStep {...pending} />;
   return (
-    <ScrollScreen
-      onBack={goBack}
-      footer={
-        <>
-          <RequestErrorBanner error={error} />
-          <Button label={t('code.send')} loading={startSignUp.isPending} onPress={submitForm} />
-        </>
-      }
+    <AuthFormScreen
+      submitLabel={t('code.send')}
+      isSubmitting={startSignUp.isPending}
+      error={error}
+      onSubmit={submitForm}
+      pendingVerification={pending}
     >
       <FormIntro icon={UserRoundPlus} title={t('signUp.title')} message={t('signUp.message')} />
       <Card gap="lg">
@@ -92,6 +82,6 @@ export function SignUpScreen(): ReactNode {
         )}
       </Card>
       <LegalLinks />
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }

@@ -19,6 +19,7 @@ import { spacing } from '@/design/tokens';
 import { useAccountState } from '@/providers/account';
 import { useLocalDiaries } from '@/queries/localDiaries';
 import { LegalLinks } from '../legal/LegalLinks';
+import { useIsShortScreen } from './useIsShortScreen';
 import { WelcomeHills } from './WelcomeHills';
 
 const BENEFITS = [
@@ -33,6 +34,7 @@ export function WelcomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
   const accountState = useAccountState();
   const hasLocalDiary = Boolean(useLocalDiaries().data?.length);
   const reason = accountState.status === 'signedOut' ? accountState.reason : undefined;
@@ -44,7 +46,9 @@ export function WelcomeScreen(): ReactNode {
       contentContainerStyle={[styles.page, { paddingBottom: insets.bottom }]}
     >
       {isFocused && <StatusBar style="light" />}
-      <Column style={[styles.header, { paddingTop: insets.top + spacing.xxl }]}>
+      <Column
+        style={[styles.header, { paddingTop: insets.top + (isShortScreen ? spacing.sm : spacing.xxl) }]}
+      >
         <AppText role="heading" variant="figure" color="onHeader">
           {t('common:appName')}
         </AppText>
@@ -64,12 +68,14 @@ export function WelcomeScreen(): ReactNode {
         <Card>
           {BENEFITS.map(({ name, icon, accent }) => (
             <Row key={name} gap="md">
-              <IconTile icon={icon} accent={accent} />
+              <IconTile icon={icon} accent={accent} size={isShortScreen ? 32 : 40} />
               <Column fill>
                 <AppText variant="bodyStrong">{t(`welcome.${name}.title`)}</AppText>
-                <AppText variant="caption" color="secondaryText">
-                  {t(`welcome.${name}.message`)}
-                </AppText>
+                {!isShortScreen && (
+                  <AppText variant="caption" color="secondaryText">
+                    {t(`welcome.${name}.message`)}
+                  </AppText>
+                )}
               </Column>
             </Row>
           ))}

@@ -14,6 +14,7 @@ import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useServices } from '@/providers/services';
 import { useGoBack } from '../navigation/useGoBack';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
+import { LegalLinks } from './LegalLinks';
 
 /** In the order of the sections of the "where your data is" page. */
 const DATA_SECTION_TILES = [
@@ -50,6 +51,7 @@ export function LegalScreen(): ReactNode {
           </Card>
         );
       })}
+      <LegalLinks />
     </ScrollScreen>
   );
 }

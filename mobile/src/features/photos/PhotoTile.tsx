@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Touchable } from '@/design/components/Touchable';
 import { useTheme } from '@/design/theme';
-import { radii, spacing } from '@/design/tokens';
+import { MAX_GRID_FONT_SCALE, radii, spacing } from '@/design/tokens';
 import type { Photo } from '@/domain/photos';
 import { getPhotoStatus } from '@/domain/photos';
 import { toLocalDate } from '@/domain/timeZones';
@@ -36,8 +36,13 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
           <StatusIcon size={15} color={colors[accent]} />
         </View>
       </PhotoFrame>
-      <AppText variant="caption" color="secondaryText" align="center" numberOfLines={1}>
-        {formatDate(date, 'shortDayMonth')}
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      >
+        {formatDate(date, 'dayMonth')}
       </AppText>
     </Touchable>
   );

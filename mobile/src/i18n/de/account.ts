@@ -71,8 +71,7 @@ export const accountCatalog: Catalog['account'] = {
     title: 'Tagebuch von diesem Gerät entfernen?',
     confirm: 'Entfernen',
     loss: 'Dabei geht verloren, was es nur hier gibt: {{losses}}.',
-    noLoss:
-      'Es gibt keine ungesendeten Änderungen und keine Fotos nur auf diesem Gerät. Alles bleibt in deinem Konto.',
+    noLoss: 'Es gibt keine ungesendeten Änderungen und keine Fotos nur auf diesem Gerät.',
     unknownLoss:
       'Dieses Tagebuch lässt sich gerade nicht lesen. Ungesendete Änderungen und Fotos, die nur auf diesem Gerät sind, gehen verloren.',
     changeCount_one: '{{count}} ungesendete Änderung',

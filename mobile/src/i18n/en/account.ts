@@ -67,7 +67,7 @@ export const accountCatalog = {
     title: 'Remove the diary from this device?',
     confirm: 'Remove',
     loss: 'This destroys what exists only here: {{losses}}.',
-    noLoss: 'There are no unsent changes and no device-only photos, so everything stays in your account.',
+    noLoss: 'There are no unsent changes and no device-only photos on this phone.',
     unknownLoss:
       'This diary cannot be read right now. Any unsent changes and device-only photos will be destroyed.',
     changeCount_one: '{{count}} unsent change',

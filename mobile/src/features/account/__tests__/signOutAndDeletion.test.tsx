@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { saveRecord } from '@/db/writeRecords';
 import { createWeightEntry } from '@/testing/diaryRows';
 import { createFakeAccount, signInFakePhone } from '@/testing/fakeAccount';
@@ -24,6 +24,13 @@ async function launchWithUnsentData(initialUrl: string) {
   return launchApp({ initialUrl, services });
 }
 
+async function launchAfterRemoteDeletion(initialUrl: string) {
+  const services = createFakeServices();
+  const { apis } = await signInFakePhone(services);
+  await apis.accountApi.deleteAccount();
+  return launchApp({ initialUrl, services });
+}
+
 async function requestDeletion() {
   await fill('Type DELETE to confirm', 'DELETE');
   await press('Delete account permanently');
@@ -40,7 +47,6 @@ test('signing out keeps the diary by default', async () => {
 
 test('removing the diary at sign-out states what it destroys', async () => {
   const { services } = await launchWithUnsentData('/account/sign-out');
-  await waitFor(() => expect(screen.getByRole('switch')).toHaveProp('disabled', false));
 
   await setSwitch('Remove the diary from this device', true);
   await screen.findByText(EXPECTED_LOSS);
@@ -122,11 +128,14 @@ describe('account deletion', () => {
     expect(services.databaseFiles.filesByUserId.size).toBe(1);
   });
 
-  test('on another phone offers an export before it removes the diary', async () => {
-    const services = createFakeServices();
-    const { apis } = await signInFakePhone(services);
-    await apis.accountApi.deleteAccount();
-    await launchApp({ services });
+  test('on another phone offers an export in place of a sign-out', async () => {
+    await launchAfterRemoteDeletion('/account/sign-out');
+
+    expect(await screen.findByText('Export your data first')).toBeOnTheScreen();
+  });
+
+  test('on another phone removes the diary on confirmation', async () => {
+    const { services } = await launchAfterRemoteDeletion('/');
 
     await press('Show details');
     await screen.findByText('Export your data first');
