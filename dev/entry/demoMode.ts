@@ -2,6 +2,7 @@ import { selectLanguage } from '@/i18n/languages';
 import { createAccountManager } from '@/providers/accountManager';
 import type { Services } from '@/providers/services';
 import { createAccount } from '../accounts/createAccount';
+import { createDemoGroup } from '../accounts/demoGroup';
 import { DEMO_LOGIN } from '../accounts/demoLogin';
 import { generateDemoDiary } from '../demo/demoDiary';
 import { generateDemoPhotos } from '../demo/demoPhotos';

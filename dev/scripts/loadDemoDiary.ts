@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@/api/apiError';
 import { createHttpApiServices, type ApiServices } from '@/api/apiServices';
 import { createAccount } from '../accounts/createAccount';
+import { createDemoGroup } from '../accounts/demoGroup';
 import { DEMO_LOGIN } from '../accounts/demoLogin';
 import { createCodeReader } from '../accounts/devServerMail';
 import { generateDemoDiary } from '../demo/demoDiary';

@@ -46,4 +46,4 @@ export function SiteField({ form, usage }: { form: InjectionFormHandle; usage: S
   );
 }
 
-const styles = StyleSheet.create({ heading: { maxWidth: '100
+const styles = StyleSheet.create({ heading: { maxWidth: '100%' } });
