@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { range, sum } from 'd3-array';
+import { extractImages, getDocumentProxy } from 'unpdf';
 import { toLocalDate } from '@/domain/timeZones';
 import { createFormatters } from '@/i18n/formatters';
 import { generateDemoDiary, type DemoDiary } from '@etappe/dev/demo/demoDiary';
+import { generateDemoPhotos } from '@etappe/dev/demo/demoPhotos';
 import { createTestAccount } from './support/accounts';
-import { createReportPdf, readSharedPdf } from './support/documents';
+import { createReportPdf, printSharedDocument, readSharedPdf } from './support/documents';
 import { expect, test } from './support/fixtures';
 
 const timeZone = 'Europe/Berlin';
@@ -108,4 +110,21 @@ test('long and unusual text is printed literally and inside the margins', async 
 
   expect(boxes.filter(({ width, height }) => width < 500 || width > 520 || height > 790)).toEqual([]);
   for (const text of [...notes, ...questionTexts]) expect(printedText).toContain(text.replace(/\s/g, ''));
+});
+
+test('the picked photos are printed on the last page', async ({ openPhone }) => {
+  const account = await createTestAccount((userId) => {
+    const diary = generateDemoDiary({ userId, now });
+    return { photos: generateDemoPhotos(diary) };
+  });
+  const phone = await openPhone(account);
+  await phone.launch('/report');
+  await phone.page.getByRole('switch', { name: 'Photos' }).click();
+  for (const index of range(4)) await phone.page.getByRole('checkbox').nth(index).click();
+  await phone.press('Create PDF');
+
+  const bytes = await printSharedDocument(phone);
+
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  expect(await extractImages(pdf, pdf.numPages)).toHaveLength(4);
 });

@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
+import { generateDemoPhotos } from '@etappe/dev/demo/demoPhotos';
 import { createDemoAccount, createTestAccount } from '../support/accounts';
 import { downloadZip } from '../support/documents';
 import type { Scenarios } from '../support/scenario';
@@ -55,7 +57,11 @@ export const practiceScenarios: Scenarios = {
   },
 
   async 'report and export'({ openPhone, t, language, capture }) {
-    const phone = await openPhone(await createDemoAccount({ language }));
+    const account = await createTestAccount((userId) => {
+      const diary = generateDemoDiary({ userId, now: new Date().toISOString(), language });
+      return { ...diary, photos: generateDemoPhotos(diary) };
+    });
+    const phone = await openPhone(account);
     const { page } = phone;
     await phone.openTab(t('tabs.practice'));
     await phone.press(t('practice:overview.createReport'));
@@ -66,6 +72,8 @@ export const practiceScenarios: Scenarios = {
     await capture(phone, 'report-custom-range');
 
     await page.getByRole('switch', { name: t('report:sections.photos') }).click();
+    await page.getByRole('checkbox').first().click();
+    await expect(page.getByRole('checkbox').first().locator('img')).toBeVisible();
     await page.getByText(t('export:subtitle')).scrollIntoViewIfNeeded();
     await capture(phone, 'report-photos');
 

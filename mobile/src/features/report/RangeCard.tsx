@@ -30,7 +30,7 @@ export function RangeCard({ choice, range, hasPastAppointment, onChange }: Props
   const { startDate, endDate } = range;
   const isCustom = typeof choice !== 'string';
   const presets = RANGE_PRESETS.filter((preset) => hasPastAppointment || preset !== 'sinceAppointment');
-  const formatBound = (date: LocalDate): string => locale.formatDate(date, 'shortDayMonthYear');
+  const formatBound = (date: LocalDate): string => locale.formatDate(date, 'numeric');
 
   return (
     <Card gap="sm" style={styles.card}>

@@ -43,9 +43,9 @@ export const importCatalog: Catalog['import'] = {
     noMedication: 'Weglassen',
   },
   preview: {
-    weights: 'Neue Gewichte',
-    injections: 'Neue Injektionen',
-    duplicates: 'Doppelt',
+    weights: 'Gewichte',
+    injections: 'Injektionen',
+    duplicates: 'Duplikate',
     newMedications: 'Neue Medikamente',
     isCurrent: 'Ich nehme {{name}} aktuell',
     currentHint: 'Mit Fälligkeit und Erinnerungen',

@@ -38,8 +38,8 @@ export const importCatalog = {
     noMedication: 'Leave out',
   },
   preview: {
-    weights: 'New weights',
-    injections: 'New injections',
+    weights: 'Weights',
+    injections: 'Injections',
     duplicates: 'Duplicates',
     newMedications: 'New medications',
     isCurrent: 'I currently use {{name}}',

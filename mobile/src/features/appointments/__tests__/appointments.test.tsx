@@ -51,3 +51,11 @@ test('Practice counts the injections since the last appointment', async () => {
 
   expect(await screen.findByLabelText('Injections: 11')).toBeOnTheScreen();
 });
+
+test('Home shows the next appointment with the number of open questions', async () => {
+  await renderApp({ createDiary: createDemoDiary });
+
+  expect(
+    await screen.findByRole('button', { name: 'Appointment on 20 January, 3 open questions' }),
+  ).toBeOnTheScreen();
+});

@@ -69,7 +69,7 @@ test('doses without a medication become injections once the user chooses one', a
 
   await user.press(await screen.findByRole('radio', { name: 'Semaglutide' }));
 
-  expect(await screen.findByLabelText('New injections: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Injections: 1')).toBeOnTheScreen();
 });
 
 test('names the cause and the remedy for a file without a date column', async () => {

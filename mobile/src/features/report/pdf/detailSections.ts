@@ -8,7 +8,6 @@ import type { WeightUnit } from '@/domain/units';
 import type { Section } from './pagination';
 import { formatDateWithWeekday, formatEntryDate, type ReportLocale } from './reportLocale';
 import {
-  colors,
   CONTENT_WIDTH,
   createParagraph,
   createSpacer,
@@ -26,8 +25,8 @@ const WEIGHT_GROUP_COUNT = 3;
 /** Two blocks fill a page. */
 const WEIGHT_ROWS_PER_BLOCK = 18;
 const PHOTOS_PER_ROW = 3;
-const PHOTO_GAP = 10;
-const PHOTO_HEIGHT = 196;
+const PHOTO_GAP = 30;
+const PHOTO_HEIGHT = 202;
 
 function createInjectionTable({ entries }: ReportInjections, locale: ReportLocale): Section {
   const { t, formatTime, timeZone } = locale;
@@ -131,10 +130,7 @@ function createPhotoSection(photos: ReportPhoto[], locale: ReportLocale): Sectio
   const width = (CONTENT_WIDTH - (PHOTOS_PER_ROW - 1) * PHOTO_GAP) / PHOTOS_PER_ROW;
   const photoBlocks = photos.map(({ takenAt, caption, dataUri }, index) => {
     const x = (index % PHOTOS_PER_ROW) * (width + PHOTO_GAP);
-    const frame = { x, width, height: PHOTO_HEIGHT };
-    const svg =
-      drawElement('rect', { ...frame, fill: colors.background }) +
-      drawElement('image', { ...frame, href: dataUri });
+    const svg = drawElement('image', { x, width, height: PHOTO_HEIGHT, href: dataUri });
     return stackBlocks([
       { height: PHOTO_HEIGHT + 3, svg },
       createParagraph(formatEntryDate(takenAt, locale), width, textStyles.bandLabel, x),

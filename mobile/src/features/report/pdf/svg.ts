@@ -1,5 +1,4 @@
 import { escape } from 'html-escaper';
-import { themes } from '@/design/theme';
 import { wrapText, type Font } from './textLayout';
 
 /** SVG markup that starts at y = 0, and the height that it takes. Lengths are in PDF points. */
@@ -13,7 +12,18 @@ export interface TextStyle extends Font {
 }
 
 export const CONTENT_WIDTH = 515;
-export const colors = themes.light.colors;
+/** For white paper. Tints and rules are darker than on screen, so that a laser printer keeps them. */
+export const colors = {
+  paper: '#FFFFFF',
+  text: '#0F172A',
+  secondaryText: '#4B596E',
+  outline: '#8391A7',
+  divider: '#D5DCE8',
+  primary: '#1D58DB',
+  injection: '#6D3FD9',
+  injectionTint: '#E9E1FD',
+  checkIn: '#0F766E',
+};
 export const textStyles = {
   title: { size: 19, isBold: true, color: colors.text },
   figure: { size: 13.5, isBold: true, color: colors.text },

@@ -21,7 +21,7 @@ function drawTimeline(code: SymptomCode, checkIns: CheckIn[], { injections, rang
   const getX = (date: LocalDate): number => getDayX(date, range, TIMELINE_WIDTH);
   const getDayStartX = (date: LocalDate): number => Math.max(getX(date) - dayWidth / 2, 0);
   // The white outline keeps the boundaries of concurrent medications visible.
-  const bandStyle = { height: TIMELINE_HEIGHT, rx: 2, fill: colors.injectionTint, stroke: colors.surface };
+  const bandStyle = { height: TIMELINE_HEIGHT, rx: 2, fill: colors.injectionTint, stroke: colors.paper };
   const bands = calculateDoseBands(injections?.dosePeriods ?? [], getDayStartX).map(({ x, width }) =>
     drawElement('rect', { x, width, ...bandStyle }),
   );
