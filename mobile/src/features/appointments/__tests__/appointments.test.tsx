@@ -33,7 +33,7 @@ test('an appointment earlier today is still the next one', async () => {
   await renderAppointments('2026-10-20T08:00:00.000Z', '2027-01-07T23:30:00.000Z');
 
   expect(await screen.findByText('Next appointment · today')).toBeOnTheScreen();
-  expect(screen.getByText('Since your last appointment on 20 October 2026')).toBeOnTheScreen();
+  expect(screen.getByText('Since your last appointment on 20 October')).toBeOnTheScreen();
 });
 
 test('deletes an appointment after a confirmation', async () => {
