@@ -53,7 +53,7 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptConfigs.strictTypeChecked],
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
     rules: {
