@@ -5,11 +5,17 @@ import { scenarios } from './screens';
 import { expect, test } from './support/fixtures';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** Off by default in axe, but the tags select it. It counts decorative text, such as an avatar's initial, as a label. */
+const EXPERIMENTAL_RULE = 'label-content-name-mismatch';
 const TARGET_SELECTOR =
   'button, [role=button], [role=tab], [role=radio], [role=checkbox], [role=link], [role=slider]';
 
 async function listAxeViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_TAGS)
+    .disableRules(EXPERIMENTAL_RULE)
+    .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 

@@ -29,6 +29,8 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatters {
+  /** The app's language with the phone's region, such as `en-DE`. */
+  languageTag: string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
   formatTime: (timestamp: Timestamp) => string;
   formatLocalTime: (time: LocalTime) => string;
@@ -49,12 +51,12 @@ function getSign(value: number): string {
 
 export function createFormatters(settings: FormatSettings): Formatters {
   const { language, regionCode, timeZone, decimalSeparator, uses24HourClock } = settings;
-  const locale = regionCode ? `${language}-${regionCode}` : language;
+  const languageTag = regionCode ? `${language}-${regionCode}` : language;
   const formats = new Map<string, Intl.DateTimeFormat>();
 
   // Values are already local, so they are formatted as UTC.
   function getFormat(name: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-    const format = formats.get(name) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    const format = formats.get(name) ?? new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
     formats.set(name, format);
     return format;
   }
@@ -74,6 +76,7 @@ export function createFormatters(settings: FormatSettings): Formatters {
   }
 
   return {
+    languageTag,
     formatDate: (date, style) => getFormat(style, DATE_STYLES[style]).format(Date.parse(date)),
     formatTime: (timestamp) => formatLocalTime(toLocalTime(timestamp, timeZone)),
     formatLocalTime,

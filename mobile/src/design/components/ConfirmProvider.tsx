@@ -1,9 +1,10 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useRequiredContext } from '../useRequiredContext';
+import { useResettableState } from '../useResettableState';
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 
-/** Resolves to false when the dialog is cancelled or dismissed. */
+/** Resolves to false when the dialog is cancelled, dismissed or replaced. */
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 interface ConfirmRequest {
@@ -13,8 +14,17 @@ interface ConfirmRequest {
 
 const ConfirmContext = createContext<Confirm | null>(null);
 
-export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+/** A change of `resetKey` closes the open dialog. */
+export function ConfirmProvider({
+  resetKey,
+  children,
+}: {
+  resetKey: string;
+  children: ReactNode;
+}): ReactNode {
+  const [request, setRequest] = useResettableState<ConfirmRequest>(resetKey);
+
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function confirm(options: ConfirmOptions): Promise<boolean> {
     Keyboard.dismiss();

@@ -1,5 +1,6 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactNode } from 'react';
 import { useRequiredContext } from '../useRequiredContext';
+import { useResettableState } from '../useResettableState';
 import { Toast, type ToastOptions } from './Toast';
 
 type ShowToast = (options: ToastOptions) => void;
@@ -9,8 +10,9 @@ const ACTION_TOAST_DURATION_MS = 7000;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
+/** A change of `resetKey` removes the visible toast. */
+export function ToastProvider({ resetKey, children }: { resetKey: string; children: ReactNode }): ReactNode {
+  const [toast, setToast] = useResettableState<ToastOptions>(resetKey);
 
   useEffect(() => {
     if (!toast) return;
@@ -19,7 +21,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, setToast]);
 
   return (
     <ToastContext value={setToast}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
+import { CardHeading } from '@/design/components/CardHeading';
 import { ChartLabel } from '@/design/components/ChartLabel';
 import { Column } from '@/design/components/Layout';
 import { useTheme } from '@/design/theme';
@@ -32,14 +33,7 @@ export function LevelCharts(props: Props): ReactNode {
   const { formatDate } = useLocale();
   return (
     <Card>
-      <Column>
-        <AppText role="heading" variant="bodyStrong">
-          {t('levelChart.title')}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {formatDate(props.month.startDate, 'monthYear')}
-        </AppText>
-      </Column>
+      <CardHeading title={t('levelChart.title')} caption={formatDate(props.month.startDate, 'monthYear')} />
       {props.checkIns.length < MIN_CHECK_IN_COUNT ? (
         <AppText color="secondaryText">{t('levelChart.notEnoughData')}</AppText>
       ) : (

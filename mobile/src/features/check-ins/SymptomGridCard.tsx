@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
+import { CardHeading } from '@/design/components/CardHeading';
 import { Footnote } from '@/design/components/Footnote';
 import { Column, Row } from '@/design/components/Layout';
 import { useTheme, type ColorName } from '@/design/theme';
@@ -27,17 +28,13 @@ export function SymptomGridCard({ history }: { history: CheckInHistory }): React
 
   return (
     <Card>
-      <Column>
-        <AppText role="heading" variant="bodyStrong">
-          {t('title')}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {t('range', {
-            startDate: formatDate(history.range.startDate, 'monthYear'),
-            endDate: formatDate(history.range.endDate, 'monthYear'),
-          })}
-        </AppText>
-      </Column>
+      <CardHeading
+        title={t('title')}
+        caption={t('range', {
+          startDate: formatDate(history.range.startDate, 'monthYear'),
+          endDate: formatDate(history.range.endDate, 'monthYear'),
+        })}
+      />
       {renderContent()}
     </Card>
   );

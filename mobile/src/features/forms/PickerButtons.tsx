@@ -33,12 +33,15 @@ export function TimeButton(props: Props<LocalTime>): ReactNode {
 function PickerButton({
   valueText,
   ...pickerProps
-}: Omit<DateTimePickerProps, 'timeZone' | 'renderTrigger'> & { valueText: string }): ReactNode {
+}: Omit<DateTimePickerProps, 'languageTag' | 'timeZone' | 'renderTrigger'> & {
+  valueText: string;
+}): ReactNode {
   const { DateTimePicker } = useServices();
-  const { timeZone } = useLocale();
+  const { languageTag, timeZone } = useLocale();
   return (
     <DateTimePicker
       {...pickerProps}
+      languageTag={languageTag}
       timeZone={timeZone}
       renderTrigger={(openPicker) => (
         <PillButton

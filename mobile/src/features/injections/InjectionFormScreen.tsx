@@ -15,8 +15,9 @@ export function InjectionFormScreen(): ReactNode {
 
   function renderForm(data: InjectionFormData): ReactNode {
     if (data.injection) return <InjectionForm {...data} initialDose={data.injection} />;
-    const medication =
-      data.medications.find((candidate) => candidate.id === medicationId) ?? data.medications[0];
+    const medication = medicationId
+      ? data.medications.find((candidate) => candidate.id === medicationId)
+      : data.medications[0];
     if (!medication) return <NoMedicationScreen />;
     return (
       <InjectionForm {...data} initialDose={{ medicationId: medication.id, dose: medication.defaultDose }} />

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
+import { CardHeading } from '@/design/components/CardHeading';
 import { Column } from '@/design/components/Layout';
 import { ListCard } from '@/design/components/ListCard';
 import { ListRow } from '@/design/components/ListRow';
@@ -27,14 +27,10 @@ export function InjectionOverview(): ReactNode {
       <QueryState query={useSiteUsage()}>
         {(usage) => (
           <Card>
-            <Column>
-              <AppText role="heading" variant="bodyStrong">
-                {t('diagram.title')}
-              </AppText>
-              <AppText variant="caption" color="secondaryText">
-                {t('diagram.suggestedSite', { site: t(`sites.${suggestSite(usage)}`) })}
-              </AppText>
-            </Column>
+            <CardHeading
+              title={t('diagram.title')}
+              caption={t('diagram.suggestedSite', { site: t(`sites.${suggestSite(usage)}`) })}
+            />
             <BodyDiagram usage={usage} />
           </Card>
         )}

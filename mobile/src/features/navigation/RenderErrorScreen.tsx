@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '@/design/components/ErrorState';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { useAccountState } from '@/providers/account';
+import { SignOutButton } from '../account/SignOutButton';
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  const isSignedIn = useAccountState().status === 'signedIn';
   return (
-    <ScrollScreen>
+    <ScrollScreen footer={isSignedIn && <SignOutButton />}>
       <ErrorState
         title={t('renderError.title')}
         message={t('renderError.message')}

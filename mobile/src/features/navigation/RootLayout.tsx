@@ -37,8 +37,9 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <SafeAreaProvider>
-        <ToastProvider>
-          <ConfirmProvider>
+        {/* A dialog or toast can name diary content, so it must not outlast the auth session. */}
+        <ToastProvider resetKey={status}>
+          <ConfirmProvider resetKey={status}>
             <Stack screenOptions={{ headerShown: false }}>
               <Stack.Protected guard={status === 'signedIn'}>
                 <Stack.Screen name="(signed-in)" />

@@ -41,7 +41,9 @@ export function OnboardingScreen(): ReactNode {
 
   const completion = useMutation({
     async mutationFn({ medication, ...profile }: Answers) {
-      if (profile.reminderEnabled) await notifications.requestPermission(t('reminders:title'));
+      // A failed request must not block the diary. Home's banner asks again.
+      if (profile.reminderEnabled)
+        await notifications.requestPermission(t('reminders:title')).catch(() => undefined);
       const now = clock.now();
       await completeOnboarding({
         consentVersion: CONSENT_VERSION,

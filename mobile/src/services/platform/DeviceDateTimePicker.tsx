@@ -16,6 +16,7 @@ export interface DateTimePickerProps {
   /** A LocalDate or a LocalTime, according to `mode`. */
   value: string;
   maximumDate?: LocalDate;
+  languageTag: string;
   timeZone: string;
   onChange: (value: string) => void;
   renderTrigger: (openPicker: () => void) => ReactNode;
@@ -26,6 +27,7 @@ export function DeviceDateTimePicker({
   mode,
   value,
   maximumDate,
+  languageTag,
   timeZone,
   onChange,
   renderTrigger,
@@ -64,7 +66,7 @@ export function DeviceDateTimePicker({
           <Column align="center">
             <NativeDateTimePicker
               {...pickerOptions}
-              testID="native-picker"
+              locale={languageTag}
               display={mode === 'date' ? 'inline' : 'spinner'}
               accentColor={colors.primary}
               themeVariant={colorScheme}

@@ -22,6 +22,7 @@ async function openPicker(props: Pick<DateTimePickerProps, 'mode' | 'value' | 'm
         <DeviceDateTimePicker
           {...props}
           label="When"
+          languageTag="en-GB"
           timeZone="Europe/Berlin"
           renderTrigger={(onPress) => <Button title="Open" onPress={onPress} />}
         />
