@@ -7,7 +7,8 @@ import { AppText } from '@/design/components/AppText';
 import { Row } from '@/design/components/Layout';
 import { Touchable } from '@/design/components/Touchable';
 import { createStylesHook, useTheme } from '@/design/theme';
-import { MAX_GRID_FONT_SCALE, radii } from '@/design/tokens';
+import { MAX_GRID_FONT_SCALE, radii, spacing } from '@/design/tokens';
+import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import type { InjectionSite } from '@/domain/entities';
 import { findLastUsedSite, type SiteUsage } from '@/domain/siteRotation';
 import { joinLabels } from '@/i18n/joinLabels';
@@ -34,8 +35,13 @@ const MARKER_SIZE = 36;
 export function BodyDiagram({ usage, selection }: Props): ReactNode {
   const { t } = useTranslation('injections');
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
-    <View role={selection ? 'radiogroup' : 'group'} aria-label={t('site')} style={styles.diagram}>
+    <View
+      role={selection ? 'radiogroup' : 'group'}
+      aria-label={t('site')}
+      style={[styles.diagram, isCompact && styles.compactDiagram]}
+    >
       <BodySilhouette />
       <Row aria-hidden justify="space-between" style={styles.sideLabels}>
         {SIDES.map((side) => (
@@ -111,6 +117,7 @@ function SiteTarget({
 
 const useStyles = createStylesHook(({ colors }) => ({
   diagram: { alignItems: 'center' },
+  compactDiagram: { marginHorizontal: -spacing.sm },
   sideLabels: { position: 'absolute', top: 22, left: 0, right: 0 },
   target: { position: 'absolute', width: '50%', height: TARGET_HEIGHT, justifyContent: 'center' },
   left: { left: 0 },

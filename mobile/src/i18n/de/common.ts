@@ -36,7 +36,7 @@ export const commonCatalog: Catalog['common'] = {
     past_one: 'gestern',
     past_other: 'vor {{count}} Tagen',
     future_one: 'morgen',
-    future_other: 'in {{count}} Tagen',
+    future_other: 'in\u00A0{{count}}\u00A0Tagen',
   },
   discard: {
     title: 'Änderungen verwerfen?',

@@ -34,7 +34,7 @@ export const commonCatalog = {
     past_one: 'yesterday',
     past_other: '{{count}} days ago',
     future_one: 'tomorrow',
-    future_other: 'in {{count}} days',
+    future_other: 'in\u00A0{{count}}\u00A0days',
   },
   discard: {
     title: 'Discard your changes?',
