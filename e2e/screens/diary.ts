@@ -2,6 +2,7 @@ import { addDays } from '@/domain/dates';
 import { createInjection, createMedication, createWeightEntry } from '@/testing/diaryRows';
 import { createDemoAccount, createTestAccount } from '../support/accounts';
 import { getToday } from '../support/dates';
+import { injectDatabaseFault, injectRenderFault } from '../support/faults';
 import { expect } from '../support/fixtures';
 import type { Scenarios } from '../support/scenario';
 import { signUp } from '../support/signUp';
@@ -148,6 +149,37 @@ export const diaryScenarios: Scenarios = {
     await phone.page.getByRole('radio', { name: t('weight:chart.periods.all') }).click();
     await expect(phone.page.getByRole('img', { name: /36\d\d/ })).toBeVisible();
     await capture(phone, 'weight-ten-years');
+  },
+
+  async 'diary while loading and after errors'({ openPhone, t, language, capture }) {
+    const phone = await openPhone(await createDemoAccount({ language, dayCount: 30 }));
+    const { page } = phone;
+    await phone.press(t('newEntry.weight.action'));
+    await phone.press(t('addNote'));
+    await phone.fill(t('note'), t('today'));
+    await injectDatabaseFault(phone, 'error');
+    await phone.press(t('save'));
+    await expect(page.getByText(t('saveFailed'))).toBeVisible();
+    await capture(phone, 'weight-form-save-failed');
+    await phone.press(t('close'));
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await capture(phone, 'weight-form-discard');
+    await phone.pressInDialog(t('discard.confirm'));
+
+    await phone.openTab(t('tabs.diary'));
+    await expect(page.getByText(t('loadError.title'))).toBeVisible();
+    await capture(phone, 'weight-load-error');
+    await injectDatabaseFault(phone, 'timeout');
+    await phone.press(t('retry'));
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture(phone, 'weight-loading');
+
+    await phone.launch();
+    await phone.openTab(t('tabs.diary'));
+    await injectRenderFault(phone);
+    await phone.openTab(t('diarySections.checkIns'));
+    await expect(page.getByText(t('renderError.title'))).toBeVisible();
+    await capture(phone, 'render-error');
   },
 
   async settings({ openPhone, t, language, capture }) {

@@ -30,7 +30,8 @@ interface Props {
 }
 
 const EMPTY_RULER_POSITION_KG = 90;
-const DIGIT_WIDTH = 38;
+const DIGIT_WIDTH = 41;
+const SEPARATOR_WIDTH = 20;
 
 export function WeightField({ control, unit, previousEntry }: Props): ReactNode {
   const { t } = useTranslation('weight');
@@ -77,7 +78,10 @@ export function WeightField({ control, unit, previousEntry }: Props): ReactNode 
           allowFontScaling={false}
           placeholder={locale.formatDecimal(0)}
           placeholderTextColor={colors.outline}
-          style={[styles.input, { width: clamp(text.length, 3, 6) * DIGIT_WIDTH }]}
+          style={[
+            styles.input,
+            { width: clamp(text.replace(/[.,]/, '').length, 2, 5) * DIGIT_WIDTH + SEPARATOR_WIDTH },
+          ]}
         />
         <AppText variant="cardTitle" color="secondaryText" allowFontScaling={false}>
           {unit}
