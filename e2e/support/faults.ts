@@ -12,6 +12,7 @@ export async function injectDatabaseFault({ page }: Phone, fault: 'error' | 'tim
 /** Makes the check-in calendar throw, until the next launch. */
 export async function injectRenderFault({ page }: Phone) {
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- Replacing the method is the fault.
     Date.prototype.getUTCDay = () => {
       throw new Error('injected render fault');
     };
