@@ -84,7 +84,7 @@ export const importCatalog: Catalog['import'] = {
     subtitle: 'Eine ZIP-Datei aus Etappe mit Tagebuch und Fotos. Wähle alle Teile auf einmal.',
     exportDate: 'Export vom {{date}}',
     entities: {
-      weight_entry: 'Gewichtseinträge',
+      weight_entry: 'Gewichte',
       injection_log: 'Injektionen',
       check_in: 'Check-ins',
       question: 'Fragen',
