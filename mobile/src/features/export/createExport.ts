@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import JSZip from 'jszip';
-import { ApiError, isConnectionError } from '@/api/apiError';
+import { ApiError } from '@/api/apiError';
 import { readDiaryRecords } from '@/db/repositories/diaryRecords';
 import { listPhotos } from '@/db/repositories/photos';
 import { scaleProgress, type ProgressListener } from '@/domain/batches';
@@ -19,6 +19,7 @@ import { LANGUAGES } from '@/i18n/languages';
 import type { Account } from '@/providers/openAccount';
 import type { Services } from '@/providers/services';
 import { createCsvFiles } from './csvFiles';
+import { createPhotoFileResolver } from './photoFileResolver';
 import { streamZip } from './streamZip';
 
 export interface ExportOptions {
@@ -63,16 +64,9 @@ async function collectPhotos(
 ): Promise<PhotoSource[]> {
   const photoRows = (await listPhotos(account.database)).reverse();
   const sources: PhotoSource[] = [];
-  let isServerReachable = true;
+  const resolveFile = createPhotoFileResolver(account.loadPhotoFile);
   for (const photo of photoRows) {
-    let localFileName: string | null = null;
-    try {
-      // Without `remoteKey` no download is tried, so a dead connection costs one timeout and not one per photo.
-      localFileName = await account.loadPhotoFile(isServerReachable ? photo : { ...photo, remoteKey: null });
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      isServerReachable = !isConnectionError(error);
-    }
+    const localFileName = await resolveFile(photo);
     const byteCount = localFileName === null ? 0 : await account.photoFiles.getFileSize(localFileName);
     sources.push({ photo, localFileName, byteCount: byteCount ?? 0 });
     await onProgress(sources.length / photoRows.length);

@@ -7,10 +7,10 @@ import type { DateRange } from '@/domain/dates';
 import type { Photo } from '@/domain/photos';
 import { createReport, type ReportPhoto, type ReportSection } from '@/domain/report';
 import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
+import { createPhotoFileResolver } from '@/features/export/photoFileResolver';
 import { useProgress } from '@/features/export/useProgress';
 import { useAccount } from '@/providers/account';
 import { useLocale } from '@/providers/LocaleProvider';
-import type { Account } from '@/providers/openAccount';
 import { useServices } from '@/providers/services';
 import { renderReport } from './pdf/renderReport';
 import { formatEntryDate, REPORT_NAMESPACES } from './pdf/reportLocale';
@@ -32,21 +32,6 @@ interface ReportCreation {
 const MAX_PHOTO_EDGE_PX = 900;
 const PROGRESS_AFTER = { photos: 0.4, layout: 0.7 };
 
-async function loadReportPhoto(
-  { loadPhotoFile, photoFiles }: Account,
-  photo: Photo,
-): Promise<ReportPhoto | null> {
-  // The user is asked about every photo that fails, whatever the cause.
-  try {
-    const fileName = await loadPhotoFile(photo);
-    return fileName
-      ? { ...photo, dataUri: await photoFiles.createDataUri(fileName, MAX_PHOTO_EDGE_PX) }
-      : null;
-  } catch {
-    return null;
-  }
-}
-
 /** Prints the report and opens it in the share sheet. */
 export function useReportCreation(): ReportCreation {
   const { t } = useTranslation(REPORT_NAMESPACES);
@@ -59,12 +44,14 @@ export function useReportCreation(): ReportCreation {
 
   /** Returns null when photos are missing and the user does not want the report without them. */
   async function loadPhotos(selectedPhotos: Photo[]): Promise<ReportPhoto[] | null> {
+    const resolveFile = createPhotoFileResolver(account.loadPhotoFile);
     const loadedPhotos: ReportPhoto[] = [];
     const missingDates: string[] = [];
     for (const [index, photo] of selectedPhotos.entries()) {
       await reportProgress((index / selectedPhotos.length) * PROGRESS_AFTER.photos);
-      const loadedPhoto = await loadReportPhoto(account, photo);
-      if (loadedPhoto) loadedPhotos.push(loadedPhoto);
+      const fileName = await resolveFile(photo);
+      const dataUri = fileName && (await account.photoFiles.createDataUri(fileName, MAX_PHOTO_EDGE_PX));
+      if (dataUri) loadedPhotos.push({ ...photo, dataUri });
       else missingDates.push(formatEntryDate(photo.takenAt, locale));
     }
     if (missingDates.length === 0) return loadedPhotos;
