@@ -17,6 +17,7 @@ const COLUMN_KEYS = {
   unit: 'weightunit gewichtseinheit unit units einheit',
   medication: `medication medicationname medikament medicine drug praeparat arzneimittel wirkstoff shot injection
     injektion spritze`,
+  person: 'user username member person profile benutzer benutzername nutzer profil name',
   dose: 'dose dosis dosage dosierung',
   site: 'site injectionsite shotsite stelle einstichstelle injektionsstelle spritzstelle koerperstelle',
   taken: 'taken injected genommen gespritzt',
@@ -28,7 +29,7 @@ export type ColumnRole = keyof typeof COLUMN_KEYS;
 export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
 
 const MAX_COLUMN_NAME_LENGTH = 80;
-const FORMAT_WORD_PATTERN = /^(in|mg|ml|dd|tt|mm|yy|yyyy|jj|jjjj|hh|ss|optional)$/;
+const FORMAT_WORD_PATTERN = /^(in|pfund|mg|ml|dd|tt|mm|yy|yyyy|jj|jjjj|hh|ss|optional)$/;
 
 /** Drops case, punctuation, units and format hints: "Datum (TT.MM.JJJJ)" becomes "datum". */
 export function toColumnKey(name: string): string {

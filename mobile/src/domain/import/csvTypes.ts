@@ -13,7 +13,7 @@ export interface CsvOptions {
 
 export type CsvError =
   | { code: 'fileTooLarge' | 'notUtf8' | 'emptyFile' | 'tooManyRows' | 'noDateColumn' | 'noValueColumn' }
-  | { code: 'duplicateColumn'; columnName: string }
+  | { code: 'duplicateColumn' | 'severalPeople'; columnName: string }
   | { code: 'malformedQuotes'; lineNumber: number };
 
 export type SkipReason =

@@ -55,10 +55,20 @@ async function findDateOrder(
   return typeof detected === 'string' ? detected : (settings.dateOrder ?? detected);
 }
 
+/** A household's scale exports everyone's weights in one file. */
+function hasSeveralPeople(table: CsvTable): boolean {
+  if (table.columnIndexes.person === undefined) return false;
+  const names = table.rows.map(
+    (row) => getCell(row, 'weight', table) && getCell(row, 'person', table).toLowerCase(),
+  );
+  return new Set(names.filter((name) => name !== '')).size > 1;
+}
+
 function listIgnoredColumns({ table, medicationName }: RowContext): string[] {
   const { columnIndexes, columnNames } = table;
   const readsInjections = columnIndexes.medication !== undefined || medicationName !== undefined;
-  const unusedIndexes = readsInjections ? [] : INJECTION_ROLES.map((role) => columnIndexes[role]);
+  const unusedRoles: ColumnRole[] = ['person', ...(readsInjections ? [] : INJECTION_ROLES)];
+  const unusedIndexes = unusedRoles.map((role) => columnIndexes[role]);
   const usedIndexes = Object.values(columnIndexes).filter((index) => !unusedIndexes.includes(index));
   return columnNames.filter((name, index) => name !== '' && !usedIndexes.includes(index));
 }
@@ -115,6 +125,9 @@ export async function parseCsv(bytes: Uint8Array, settings: ParseSettings): Prom
   const tableOrError = readTable(bytes);
   if ('code' in tableOrError) return { status: 'failed', error: tableOrError };
   const table = assignTimeColumn(tableOrError);
+  if (hasSeveralPeople(table)) {
+    return { status: 'failed', error: { code: 'severalPeople', columnName: getColumnName('person', table) } };
+  }
 
   const weightCells = table.rows.map((row) => getWeightCell(row, table));
   const unit =

@@ -14,6 +14,7 @@ const GRAMS_PER_KG = 1000;
 const POUNDS_PER_STONE = 14;
 
 const WEIGHT_PATTERN = /^([\d.,' ]*(?:e\+?\d+)?)([a-z]*)$/i;
+const STONES_AND_POUNDS_PATTERN = /^(\d+) ?st(?:ones?)? ?([\d.,]+) ?(?:lbs?|pounds?)?$/i;
 const THOUSANDS_SEPARATOR_PATTERN = /^(\d{2,3})[.,' ](?=\d{3}\b)/;
 const UNIT_COMMENT_PATTERN = /(?:\b(?:units?|einheit(?:en)?|in)\W{1,4}|[([])([a-z]+)/gi;
 
@@ -49,14 +50,21 @@ function parseAmountAsKg(text: string, unit: MassUnit): number {
   return unit === 'st' ? convertToKg(amount * POUNDS_PER_STONE, 'lb') : convertToKg(amount, unit);
 }
 
+function parseCellAsKg(cell: string, columnUnit: MassUnit | undefined): number {
+  const [, stones, pounds] = STONES_AND_POUNDS_PATTERN.exec(cell) ?? [];
+  if (pounds) return convertToKg(Number(stones) * POUNDS_PER_STONE + parseDecimal(pounds), 'lb');
+
+  const [, amount = '', unitName] = WEIGHT_PATTERN.exec(cell) ?? [];
+  const unit = unitName ? parseUnitName(unitName) : columnUnit;
+  return unit ? parseAmountAsKg(amount, unit) : NaN;
+}
+
 /** Returns kilograms. A unit in the cell takes precedence over `columnUnit`. */
 export function parseWeightCell(
   cell: string,
   columnUnit: MassUnit | undefined,
 ): number | 'invalidWeight' | 'weightOutOfRange' {
-  const [, amount = '', unitName] = WEIGHT_PATTERN.exec(cell) ?? [];
-  const unit = unitName ? parseUnitName(unitName) : columnUnit;
-  const weightKg = unit ? parseAmountAsKg(amount, unit) : NaN;
+  const weightKg = parseCellAsKg(cell, columnUnit);
   if (Number.isNaN(weightKg)) return 'invalidWeight';
   return weightKg >= MIN_WEIGHT_KG && weightKg <= MAX_WEIGHT_KG ? weightKg : 'weightOutOfRange';
 }

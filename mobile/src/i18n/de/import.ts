@@ -27,6 +27,8 @@ export const importCatalog: Catalog['import'] = {
       'Die Datei hat keine Spalte für Gewicht oder Medikament. Nenne die Spalte „Gewicht“ oder „Medikament“.',
     duplicateColumn:
       'Die Spalte „{{columnName}}“ kommt zweimal vor. Entferne eine davon oder benenne sie um.',
+    severalPeople:
+      'In der Spalte „{{columnName}}“ stehen mehrere Namen. Entferne die Zeilen anderer Personen oder, wenn alle Zeilen von dir sind, die Spalte.',
     malformedQuotes:
       'In Zeile {{lineNumber}} steht ein Anführungszeichen falsch. Korrigiere es und speichere die Datei neu.',
   },

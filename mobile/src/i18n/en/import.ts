@@ -23,6 +23,8 @@ export const importCatalog = {
       'The file has no date column. Put a header row above the values and name that column “Date”.',
     noValueColumn: 'The file has no weight or medication column. Name that column “Weight” or “Medication”.',
     duplicateColumn: 'The file has the column “{{columnName}}” twice. Remove or rename one of them.',
+    severalPeople:
+      'The column “{{columnName}}” has several names. Remove the rows of other people, or that column if all rows are yours.',
     malformedQuotes:
       'Line {{lineNumber}} has a quotation mark out of place. Correct it and save the file again.',
   },

@@ -99,6 +99,12 @@ describe('dates', () => {
 });
 
 describe('units', () => {
+  test.each(['14 st 7 lb', '14st7', '14.5 st'])('reads %j as 92.08 kg', async (cell) => {
+    expect((await parseContent(`Date,Weight\n2026-02-18,${cell}`)).weights).toMatchObject([
+      { weightKg: 92.08 },
+    ]);
+  });
+
   test('the unit in the file takes precedence over the option', async () => {
     const { weights } = await parseContent('Date,Weight (kg)\n2026-02-18,86.9', { unit: 'lb' });
 
@@ -107,6 +113,7 @@ describe('units', () => {
 
   test.each([
     ['a target in the title', 'Goal 75 kg\nDate,Weight\n2026-02-18,191'],
+    ['the ambiguous unit "Pfund"', 'Datum;Gewicht (Pfund)\n18.02.2026;191'],
     ['a header with two units', 'Date,Weight (kg/lb)\n2026-02-18,191'],
     ['cells with different units', 'Date,Weight\n2026-02-16,87 kg\n2026-02-17,191 lb\n2026-02-18,191'],
   ])('asks for the unit despite %s', async (_, text) => {
@@ -174,6 +181,7 @@ describe('unreadable files', () => {
     ['noDateColumn', 'Week,Weight\n1,87'],
     ['noValueColumn', 'Date,Target weight\n2026-02-18,75'],
     ['duplicateColumn', 'Date,Weight,Weight\n2026-02-18,87,64'],
+    ['severalPeople', 'Name,Date,kg\nAnna,2026-02-18,87\nBen,2026-02-18,74'],
     ['malformedQuotes', 'Date,kg,Note\n2026-02-18,87,"open\n2026-02-19,86,'],
     ['tooManyRows', `Date,kg\n${'2026-02-18,87\n'.repeat(MAX_CSV_ROW_COUNT + 1)}`],
     ['fileTooLarge', 'a'.repeat(MAX_CSV_BYTE_COUNT + 1)],
