@@ -9,7 +9,7 @@ use serde_json::value::RawValue;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::record::{RecordKey, SyncRecord};
+use super::record::{DeletionReason, RecordKey, SyncRecord};
 use super::rules::check_record;
 use super::storage::{load_records_by_id, write_records};
 use crate::accounts::{ConsentingUser, lock_user};
@@ -43,7 +43,7 @@ pub struct PushResponse {
 enum PushResult {
     /// The change was strictly newer than the stored record and replaced it.
     Applied,
-    /// The stored `record` is at least as new. A replay has this result.
+    /// The stored `record` is at least as new, or is a `moved_to_device` tombstone. A replay has this result.
     Stale { record: SyncRecord },
     /// The change is dated more than five minutes ahead. Resend it with this `updatedAt`.
     #[serde(rename_all = "camelCase")]
@@ -129,6 +129,10 @@ fn resolve_conflict(change: &SyncRecord, stored: Option<SyncRecord>) -> PushResu
     let now = Utc::now();
     match stored {
         Some(record) if record.updated_at >= change.updated_at => PushResult::Stale { record },
+        // Final, so that another phone's offline edit cannot return a photo that its owner took off the server.
+        Some(record) if matches!(record.deletion_reason, Some(DeletionReason::MovedToDevice)) => {
+            PushResult::Stale { record }
+        }
         // Not clamped silently: a replay would be clamped to a later time and overwrite an edit made in between.
         stored if change.updated_at.0 > now + MAX_CLOCK_SKEW => {
             let after_stored = stored.map_or(now, |record| record.updated_at.0 + TimeDelta::milliseconds(1));

@@ -2,6 +2,10 @@ use crate::support::*;
 
 const MAX_PHOTO_BYTES: usize = 10 * 1024 * 1024;
 
+fn create_move_tombstone(photo: &Value) -> Value {
+    merge_objects(&create_tombstone(photo), json!({ "deletionReason": "moved_to_device" }))
+}
+
 async fn wait_until_store_is_empty(app: &TestApp) {
     wait_until(async || app.object_store.object_count() == 0 && app.count_rows("photo_objects").await == 0).await;
 }
@@ -199,11 +203,24 @@ async fn tombstone_keeps_deletion_reason() {
     let app = TestApp::start().await;
     let phone = app.create_user().await;
     let (photo, _) = phone.upload_photo().await;
-    let tombstone = merge_objects(&create_tombstone(&photo), json!({ "deletionReason": "moved_to_device" }));
+    let tombstone = create_move_tombstone(&photo);
 
     phone.push_change(&tombstone).await;
 
     assert_eq!(phone.pull_records().await, json!([tombstone]));
+}
+
+#[tokio::test]
+async fn newer_edit_does_not_restore_photo_moved_to_device() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, _) = phone.upload_photo().await;
+    let tombstone = create_move_tombstone(&photo);
+    phone.push_change(&tombstone).await;
+
+    let result = phone.push_change(&merge_objects(&photo, json!({ "updatedAt": chrono::Utc::now() }))).await;
+
+    assert_eq!(result, json!({ "status": "stale", "record": tombstone }));
 }
 
 #[tokio::test]
