@@ -43,6 +43,8 @@ CREATE TABLE refresh_tokens (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON refresh_tokens (session_id);
+-- Used tokens are kept to detect reuse, so this table is too large to scan in every maintenance run.
+CREATE INDEX ON refresh_tokens (expires_at);
 
 -- An e-mailed code and the action that it confirms.
 CREATE TABLE verifications (
