@@ -1,13 +1,5 @@
 use crate::support::*;
 
-async fn sign_up_with_passkey(app: &TestApp) -> (Phone, Authenticator) {
-    let submission = app.request_sign_up_code(EMAIL, None).await;
-    let ceremony = app.anonymous.post("/auth/sign-up/passkey-options", submission.clone()).await.into_json();
-    let mut authenticator = Authenticator::new();
-    let request = merge_objects(&submission, json!({ "passkey": authenticator.create_attestation(ceremony) }));
-    (app.create_phone(app.anonymous.post("/auth/sign-up/confirm", request).await), authenticator)
-}
-
 async fn sign_in(app: &TestApp, assertion: &Value) -> Response {
     let request = json!({ "passkey": assertion, "language": "en", "deviceName": "Test phone" });
     app.anonymous.post("/auth/sign-in/passkey", request).await
@@ -21,7 +13,7 @@ async fn remove_first_passkey(phone: &Phone, reauthentication: Value) -> Respons
 #[tokio::test]
 async fn passkey_signs_in_without_address() {
     let app = TestApp::start().await;
-    let (phone, mut authenticator) = sign_up_with_passkey(&app).await;
+    let (phone, mut authenticator) = app.sign_up_with_passkey(EMAIL).await;
 
     let result = sign_in(&app, &authenticator.create_assertion(&app.anonymous).await).await.into_json();
 
@@ -39,7 +31,7 @@ async fn sign_up_without_password_requires_passkey() {
 #[tokio::test]
 async fn passkey_account_accepts_no_password() {
     let app = TestApp::start().await;
-    sign_up_with_passkey(&app).await;
+    app.sign_up_with_passkey(EMAIL).await;
 
     app.anonymous.sign_in(EMAIL, "").await.assert_problem(StatusCode::UNAUTHORIZED, "invalid_credentials");
 }
@@ -69,7 +61,7 @@ async fn registration_of_other_user_is_refused() {
 #[tokio::test]
 async fn assertion_is_single_use() {
     let app = TestApp::start().await;
-    let (phone, mut authenticator) = sign_up_with_passkey(&app).await;
+    let (phone, mut authenticator) = app.sign_up_with_passkey(EMAIL).await;
     let assertion = authenticator.create_assertion(&phone).await;
     sign_in(&app, &assertion).await.assert_success();
 
@@ -79,12 +71,22 @@ async fn assertion_is_single_use() {
 #[tokio::test]
 async fn assertion_from_other_origin_is_refused() {
     let app = TestApp::start().await;
-    let (phone, mut authenticator) = sign_up_with_passkey(&app).await;
+    let (phone, mut authenticator) = app.sign_up_with_passkey(EMAIL).await;
     authenticator.origin = "https://other.api.etappe.example".to_owned();
 
     sign_in(&app, &authenticator.create_assertion(&phone).await)
         .await
         .assert_problem(StatusCode::BAD_REQUEST, "invalid_passkey");
+}
+
+#[tokio::test]
+async fn assertion_from_android_app_is_accepted() {
+    let app = TestApp::start().await;
+    let (phone, mut authenticator) = app.sign_up_with_passkey(EMAIL).await;
+    // The configured fingerprint in unpadded base64url.
+    authenticator.origin = format!("android:apk-key-hash:{}-_s", "-_v7".repeat(10));
+
+    sign_in(&app, &authenticator.create_assertion(&phone).await).await.assert_success();
 }
 
 #[tokio::test]
@@ -113,7 +115,7 @@ async fn removed_passkey_cannot_sign_in() {
 #[tokio::test]
 async fn last_credential_cannot_be_removed() {
     let app = TestApp::start().await;
-    let (phone, mut authenticator) = sign_up_with_passkey(&app).await;
+    let (phone, mut authenticator) = app.sign_up_with_passkey(EMAIL).await;
 
     let response = remove_first_passkey(&phone, authenticator.create_reauthentication(&phone).await).await;
 
@@ -124,7 +126,7 @@ async fn last_credential_cannot_be_removed() {
 #[tokio::test]
 async fn passkey_of_other_user_does_not_reauthenticate() {
     let app = TestApp::start().await;
-    let (_, mut other_authenticator) = sign_up_with_passkey(&app).await;
+    let (_, mut other_authenticator) = app.sign_up_with_passkey(EMAIL).await;
     let phone = app.create_user().await;
     phone.add_passkey("Pixel").await;
 

@@ -1,7 +1,9 @@
-use webauthn_authenticator_rs::WebauthnAuthenticator;
+use webauthn_authenticator_rs::AuthenticatorBackend;
 use webauthn_authenticator_rs::softpasskey::SoftPasskey;
 
 use super::*;
+
+const TIMEOUT_MS: u32 = 60_000;
 
 /// A software authenticator with one passkey. `SoftPasskey` has no discoverable credentials, so this type
 /// remembers the credential ID and the user handle for it.
@@ -21,8 +23,9 @@ impl Authenticator {
     /// Answers a `PasskeyCeremony` with a `PasskeyAttestation`.
     pub fn create_attestation(&mut self, mut ceremony: Value) -> Value {
         ceremony["options"]["authenticatorSelection"]["requireResidentKey"] = json!(false);
-        let options = serde_json::from_value(json!({ "publicKey": ceremony["options"] })).unwrap();
-        let credential = json!(self.backend.do_registration(self.origin.parse().unwrap(), options).unwrap());
+        let options = serde_json::from_value(ceremony["options"].clone()).unwrap();
+        let credential =
+            json!(self.backend.perform_register(self.origin.parse().unwrap(), options, TIMEOUT_MS).unwrap());
         self.credential_id = credential["id"].clone();
         self.user_handle = ceremony["options"]["user"]["id"].take();
         json!({ "ceremonyId": ceremony["ceremonyId"], "credential": credential })
@@ -32,14 +35,25 @@ impl Authenticator {
     pub async fn create_assertion(&mut self, client: &Client) -> Value {
         let mut ceremony = client.post("/auth/passkey-options", Value::Null).await.into_json();
         ceremony["options"]["allowCredentials"] = json!([{ "type": "public-key", "id": self.credential_id }]);
-        let options = serde_json::from_value(json!({ "publicKey": ceremony["options"] })).unwrap();
-        let mut credential = json!(self.backend.do_authentication(self.origin.parse().unwrap(), options).unwrap());
+        let options = serde_json::from_value(ceremony["options"].clone()).unwrap();
+        let mut credential =
+            json!(self.backend.perform_auth(self.origin.parse().unwrap(), options, TIMEOUT_MS).unwrap());
         credential["response"]["userHandle"] = self.user_handle.clone();
         json!({ "ceremonyId": ceremony["ceremonyId"], "credential": credential })
     }
 
     pub async fn create_reauthentication(&mut self, client: &Client) -> Value {
         json!({ "method": "passkey", "passkey": self.create_assertion(client).await })
+    }
+}
+
+impl TestApp {
+    pub async fn sign_up_with_passkey(&self, email: &str) -> (Phone, Authenticator) {
+        let submission = self.request_sign_up_code(email, None).await;
+        let ceremony = self.anonymous.post("/auth/sign-up/passkey-options", submission.clone()).await.into_json();
+        let mut authenticator = Authenticator::new();
+        let request = merge_objects(&submission, json!({ "passkey": authenticator.create_attestation(ceremony) }));
+        (self.create_phone(self.anonymous.post("/auth/sign-up/confirm", request).await), authenticator)
     }
 }
 

@@ -1,8 +1,7 @@
 #[path = "../../../dev/local_database.rs"]
 mod local_database;
 
-use sqlx::migrate::MigrateDatabase;
-use sqlx::{AssertSqlSafe, Connection, PgConnection, Postgres};
+use sqlx::{AssertSqlSafe, Connection, PgConnection};
 use tokio::sync::{Semaphore, SemaphorePermit};
 use url::Url;
 use uuid::Uuid;
@@ -29,19 +28,19 @@ impl TestDatabase {
 
     /// Terminates all connections and refuses new ones, as a PostgreSQL that restarts does.
     pub async fn start_outage(&self) {
-        self.administer(format!("ALTER DATABASE {} ALLOW_CONNECTIONS false", self.name)).await;
+        self.execute_as_admin(format!("ALTER DATABASE {} ALLOW_CONNECTIONS false", self.name)).await;
         let name = &self.name;
-        self.administer(format!(
+        self.execute_as_admin(format!(
             "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '{name}'"
         ))
         .await;
     }
 
     pub async fn end_outage(&self) {
-        self.administer(format!("ALTER DATABASE {} ALLOW_CONNECTIONS true", self.name)).await;
+        self.execute_as_admin(format!("ALTER DATABASE {} ALLOW_CONNECTIONS true", self.name)).await;
     }
 
-    async fn administer(&self, statement: String) {
+    async fn execute_as_admin(&self, statement: String) {
         let mut url = self.url.clone();
         url.set_path("postgres");
         let mut connection = PgConnection::connect(url.as_str()).await.unwrap();
@@ -55,7 +54,7 @@ impl Drop for TestDatabase {
         std::thread::scope(|scope| {
             scope.spawn(|| {
                 let runtime = tokio::runtime::Builder::new_current_thread().enable_all().build().unwrap();
-                runtime.block_on(Postgres::force_drop_database(self.url.as_str())).unwrap();
+                runtime.block_on(self.execute_as_admin(format!("DROP DATABASE {} WITH (FORCE)", self.name)));
             });
         });
     }
