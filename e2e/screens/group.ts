@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createDemoGroup, DEMO_MESSAGES } from '@etappe/dev/accounts/demoGroup';
 import { createGroup, postMessage } from '@etappe/dev/accounts/groups';
 import { apiServices, createDemoAccount, readCode } from '../support/accounts';
+import { API_URL } from '../support/environment';
 import { createNamedAccount, NINE_NAMES, submitInviteCode } from '../support/group';
 import type { Scenarios } from '../support/scenario';
 
@@ -70,6 +71,34 @@ export const groupScenarios: Scenarios = {
     await phone.press(t('group:composer.send'));
     await expect(page.getByText(t('group:errors.offline'))).toHaveCount(2);
     await capture(phone, 'group-feed-offline');
+  },
+
+  async 'group: managing it'({ openPhone, capture, t }) {
+    const owner = await createNamedAccount('Anna');
+    await createGroup(owner, [await createNamedAccount('Mira')]);
+    const phone = await openPhone(owner);
+    const { page } = phone;
+    await phone.openTab(t('tabs.group'));
+    await phone.press(t('group:details.open'));
+
+    await phone.press('Mira');
+    await expect(page.getByText(t('group:actions.remove.label'))).toBeVisible();
+    await capture(phone, 'group-member-options');
+    await phone.pressInDialog(t('close'));
+
+    await phone.press(t('group:actions.dissolve.label'));
+    await expect(page.getByText(t('group:actions.dissolve.title'))).toBeVisible();
+    await capture(phone, 'group-dissolve');
+    await phone.pressInDialog(t('cancel'));
+
+    await phone.press(t('group:rename'));
+    await expect(page.getByRole('textbox', { name: t('group:nameLabel') })).toBeVisible();
+    await capture(phone, 'group-rename');
+
+    await page.route(`${API_URL}/group`, (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
+    await phone.launch('/group');
+    await expect(page.getByText(t('account:errors.service_unavailable'))).toBeVisible();
+    await capture(phone, 'group-error');
   },
 
   async 'group: full, then removed'({ openPhone, capture, t, language }) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { createRequiredTextInputSchema } from '@/domain/formSchemas';
+import { confirmationSchema, createRequiredTextInputSchema } from '@/domain/formSchemas';
 import { inviteCodeSchema, MAX_GROUP_NAME_LENGTH } from '@/domain/group';
 import { useGroupMutation, type GroupRequest } from '@/queries/group';
 import { FormScreen, type ActionResult } from '../forms/FormScreen';
@@ -13,13 +13,12 @@ import { RulesField } from './RulesField';
 import { useDescribeGroupError } from './useDescribeGroupError';
 
 const nameSchema = createRequiredTextInputSchema(MAX_GROUP_NAME_LENGTH);
-const acceptanceSchema = v.pipe(v.boolean(), v.value(true, 'confirmationRequired'));
 
 export function CreateGroupScreen(): ReactNode {
   const { t } = useTranslation('group');
   const submitRequest = useSubmitRequest();
   const form = useForm({
-    resolver: valibotResolver(v.object({ name: nameSchema, acceptsRules: acceptanceSchema })),
+    resolver: valibotResolver(v.object({ name: nameSchema, acceptsRules: confirmationSchema })),
     defaultValues: { name: '', acceptsRules: false },
   });
   return (
@@ -45,7 +44,7 @@ export function JoinGroupScreen(): ReactNode {
   const { t } = useTranslation('group', { keyPrefix: 'join' });
   const submitRequest = useSubmitRequest();
   const form = useForm({
-    resolver: valibotResolver(v.object({ inviteCode: inviteCodeSchema, acceptsRules: acceptanceSchema })),
+    resolver: valibotResolver(v.object({ inviteCode: inviteCodeSchema, acceptsRules: confirmationSchema })),
     defaultValues: { inviteCode: '', acceptsRules: false },
   });
   return (

@@ -29,7 +29,7 @@ export function PostItem({ post: { content, createdAt }, author, onPress }: Prop
     const percent = formatSignedPercent(content.changePercent);
     const caption = isCurrentUser ? t('milestone.ownCaption') : t('milestone.caption', { name });
     return (
-      <Touchable label={`${caption}: ${percent}`} style={styles.milestone} {...touchProps}>
+      <Touchable label={`${percent}, ${caption}`} style={styles.milestone} {...touchProps}>
         <Flag size={26} color={colors.photo} />
         <AppText variant="screenTitle">{percent}</AppText>
         <AppText variant="caption" align="center">

@@ -39,7 +39,7 @@ test('replaces the offer with the posted milestone', async () => {
   await press('Tell the group');
   await press('Share');
 
-  expect(await screen.findByRole('button', { name: 'You reached a milestone: −10.4%' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: '−10.4%, You reached a milestone' })).toBeVisible();
   await waitFor(() => expect(screen.queryByText(/since your start/)).toBeNull());
 });
 
