@@ -29,6 +29,8 @@ export function createPhotoFiles(
   }
 
   async function createThumbnail(fileName: string): Promise<void> {
+    // Another view of the same photo may have been ahead in the queue.
+    if (await hasThumbnail(fileName)) return;
     const bytes = await encoder.encodeBytes(await originals.getFileUri(fileName), MAX_THUMBNAIL_EDGE_PX);
     await thumbnails.writeFile(fileName, bytes);
   }
