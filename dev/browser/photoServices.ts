@@ -21,7 +21,8 @@ const imageEncoder: ImageEncoder = {
 
 /** Both sources open the file dialog. */
 const photoPicker: PhotoPicker = {
-  requestCameraPermission: () => Promise.resolve(true),
+  requestCameraPermission: async () =>
+    (await navigator.permissions.query({ name: 'camera' })).state !== 'denied',
   async pickImage() {
     const asset = (await launchImageLibraryAsync()).assets?.[0];
     return asset ? { uri: asset.uri, exifTime: null } : null;

@@ -1,3 +1,6 @@
+import { addDays } from '@/domain/dates';
+import { MAX_TEXT_LENGTHS } from '@/domain/limits';
+import { createCloudPhoto } from '@/testing/photoRows';
 import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
 import { generateDemoPhotos } from '@etappe/dev/demo/demoPhotos';
 import { createTestAccount } from '../support/accounts';
@@ -6,6 +9,8 @@ import { expect } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { pickImage } from '../support/photos';
 import type { Scenarios } from '../support/scenario';
+
+const LONGEST_CAPTION = 'Morgens vor dem Frühstück. '.repeat(8).slice(0, MAX_TEXT_LENGTHS.caption);
 
 async function waitForImages({ page }: Phone, minCount: number) {
   const images = page.locator('img').filter({ visible: true });
@@ -32,6 +37,11 @@ export const photosScenarios: Scenarios = {
     await phone.press(t('photos:empty.action'));
     await expect(page.getByText(t('photos:source.camera'), { exact: true })).toBeVisible();
     await capture(phone, 'photo-form-empty');
+    // Every permission that is not listed is denied.
+    await page.context().grantPermissions([]);
+    await phone.press(t('photos:source.camera'));
+    await expect(page.getByText(t('photos:source.cameraDenied'))).toBeVisible();
+    await capture(phone, 'photo-form-denied');
     for (const { bytes } of generateDemoPhotos(createDiary(account.userId), 1))
       await pickImage(phone, t('photos:source.gallery'), bytes);
     await page.getByRole('radio', { name: t('photos:storage.cloud.message') }).click();
@@ -80,5 +90,33 @@ export const photosScenarios: Scenarios = {
     await page.getByRole('radio', { name: t('photos:compare.slider') }).click();
     await waitForImages(phone, 6);
     await capture(phone, 'photos-compare-slider');
+  },
+
+  async '500 photos'({ openPhone, t, capture }) {
+    const account = await createTestAccount((userId) => {
+      const portraits = generateDemoPhotos(createDiary(userId), 4);
+      const photos = Array.from({ length: 500 }, (_, index) => ({
+        ...createCloudPhoto(addDays('2026-12-31', -index), portraits[index % portraits.length]?.bytes),
+        caption: index === 499 ? LONGEST_CAPTION : null,
+      }));
+      return { photos };
+    });
+    const phone = await openPhone(account);
+    const { page } = phone;
+    const oldestTile = page.getByRole('button', { name: LONGEST_CAPTION });
+    await phone.openTab(t('tabs.diary'));
+    await phone.openTab(t('diarySections.photos'));
+    await waitForImages(phone, 11);
+    await capture(phone, 'photos-full');
+
+    await page.mouse.move(160, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, 50_000);
+      await expect(oldestTile).toBeVisible({ timeout: 500 });
+    }).toPass();
+    await oldestTile.click();
+    await expect(page.getByText(t('photos:viewer.position', { position: 500, total: 500 }))).toBeVisible();
+    await waitForImages(phone, 2);
+    await capture(phone, 'photo-viewer-full');
   },
 };

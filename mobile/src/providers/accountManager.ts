@@ -169,7 +169,8 @@ export function createAccountManager(services: Services): AccountManager {
     async deleteAccount() {
       if (!account) throw new Error('deleteAccount requires a signed-in account');
       const { apis, syncEngine } = account;
-      await updateSession(session, { isDeletionRequested: true });
+      const deletedSession = session;
+      await updateSession(deletedSession, { isDeletionRequested: true });
       try {
         await apis.accountApi.deleteAccount();
       } catch (error) {
@@ -177,7 +178,11 @@ export function createAccountManager(services: Services): AccountManager {
         syncEngine.requestSync();
         if (!hasErrorCode(error, 'account_deleted')) throw error;
       }
-      await mutex.runExclusive(() => endSession({ shouldRemoveDiary: true, reason: 'accountDeleted' }));
+      await mutex.runExclusive(async () => {
+        // A sync may have learned of the deletion first.
+        if (session === deletedSession)
+          await endSession({ shouldRemoveDiary: true, reason: 'accountDeleted' });
+      });
     },
   };
 }

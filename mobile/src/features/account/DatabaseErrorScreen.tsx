@@ -14,14 +14,23 @@ export function DatabaseErrorScreen(): ReactNode {
   const { operator } = useServices().buildConfig;
   const reopening = useReopenAccount();
   return (
-    <ScrollScreen>
+    <ScrollScreen
+      footer={
+        <>
+          <Button
+            label={t('common:retry')}
+            loading={reopening.isPending}
+            onPress={() => reopening.mutate()}
+          />
+          <SignOutButton />
+        </>
+      }
+    >
       <EmptyState icon={BookLock} title={t('databaseError.title')} message={t('databaseError.message')}>
         {/* A retry that succeeds leaves this screen. */}
         {reopening.isSuccess && (
           <Banner accent="error" message={t('databaseError.retryFailed', { email: operator.email })} />
         )}
-        <Button label={t('common:retry')} loading={reopening.isPending} onPress={() => reopening.mutate()} />
-        <SignOutButton />
       </EmptyState>
     </ScrollScreen>
   );

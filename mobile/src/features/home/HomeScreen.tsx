@@ -13,6 +13,7 @@ import { createStylesHook } from '@/design/theme';
 import { spacing, tabContentStyle } from '@/design/tokens';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useProfile } from '@/queries/profile';
+import { SyncStatusButton } from '../sync/SyncStatusViews';
 import { HomeCards } from './HomeCards';
 
 const BACKDROP_HEIGHT = 280;
@@ -30,15 +31,16 @@ export function HomeScreen(): ReactNode {
       {isFocused && <StatusBar style="light" />}
       <ScrollView style={styles.page}>
         <HillsBackdrop height={BACKDROP_HEIGHT} />
-        <Row gap="md" style={styles.header}>
+        <Row gap="sm" style={styles.header}>
           <Column fill>
             <AppText variant="label" color="onHeader">
               {formatDate(today, 'weekdayDayMonth')}
             </AppText>
-            <AppText role="heading" variant="screenTitle" color="onHeader" numberOfLines={1}>
+            <AppText role="heading" variant="screenTitle" color="onHeader" numberOfLines={2}>
               {t('greeting', { name: displayName })}
             </AppText>
           </Column>
+          <SyncStatusButton />
           <IconButton
             label={t('settings')}
             icon={Settings}

@@ -26,7 +26,7 @@ import { useSyncSummary } from './useSyncSummary';
 
 function FigureRow({ label, value }: { label: string; value: string | number }): ReactNode {
   return (
-    <Row accessible gap="sm" justify="space-between" wrap style={styles.figureRow}>
+    <Row accessible gap="sm" justify="space-between" style={styles.figureRow}>
       <AppText>{label}</AppText>
       <AppText variant="bodyStrong" tabular>
         {value}

@@ -4,24 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/design/components/Banner';
 import { Footnote } from '@/design/components/Footnote';
+import { IconButton } from '@/design/components/IconButton';
+import { Column } from '@/design/components/Layout';
 import { ListRow } from '@/design/components/ListRow';
-import { Touchable } from '@/design/components/Touchable';
-import { MIN_TARGET_SIZE } from '@/design/tokens';
+import { spacing } from '@/design/tokens';
 import { useSyncSummary } from './useSyncSummary';
 
-/** A quiet line for Home that tells "saved on this phone" from "synced". */
-export function SyncIndicator(): ReactNode {
+/** For Home's header. Its icon tells "saved on this phone" from "synced". */
+export function SyncStatusButton(): ReactNode {
   const { t } = useTranslation('sync');
   const { icon, title } = useSyncSummary();
   const router = useRouter();
   return (
-    <Touchable
+    <IconButton
       label={`${t('title')}: ${title}`}
+      icon={icon}
+      variant="onHeader"
       onPress={() => router.navigate('/sync')}
-      style={styles.indicator}
-    >
+    />
+  );
+}
+
+/** Says in words what the icon of `SyncStatusButton` means. */
+export function SyncIndicator(): ReactNode {
+  const { icon, title } = useSyncSummary();
+  return (
+    <Column align="center" style={styles.indicator}>
       <Footnote icon={icon} text={title} />
-    </Touchable>
+    </Column>
   );
 }
 
@@ -50,6 +60,4 @@ export function SyncRow(): ReactNode {
   return <ListRow icon={icon} title={t('title')} subtitle={title} onPress={() => router.navigate('/sync')} />;
 }
 
-const styles = StyleSheet.create({
-  indicator: { minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ indicator: { padding: spacing.sm } });

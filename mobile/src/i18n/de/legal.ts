@@ -29,7 +29,7 @@ export const legalCatalog: Catalog['legal'] = {
     ],
   },
   privacy: {
-    title: 'Datenschutzerklärung',
+    title: 'Datenschutz\u00ADerklärung',
     shortTitle: 'Datenschutz',
     sections: [
       { title: 'Verantwortlich', text: '{{name}}\n{{address}}\n{{email}}' },
@@ -43,7 +43,7 @@ export const legalCatalog: Catalog['legal'] = {
       },
       {
         title: 'Gruppen',
-        text: 'Trittst du einer Gruppe bei, sehen die Mitglieder deinen Anzeigenamen, deine Beiträge und, wenn du es einschaltest, deine Gewichtsveränderung in Prozent. Meldet ein Mitglied einen Beitrag, erhalten wir seinen Text per E-Mail zur Prüfung.',
+        text: 'Trittst du einer Gruppe bei, sehen die Mitglieder deinen Anzeigenamen, deine Beiträge und, wenn du es einschaltest, deine Gewichtsveränderung in Prozent. Meldet ein Mitglied einen Beitrag, erhalten wir seinen Text per E-Mail und behalten ihn, bis wir ihn geprüft haben. Wir speichern auch, wen du blockierst. Verlässt du die Gruppe, werden deine Beiträge gelöscht. Rechtsgrundlage ist die Einwilligung, die du mit Beitritt, Beitrag und dem Einschalten des Teilens gibst (Art. 9 Abs. 2 lit. a DSGVO).',
       },
       {
         title: 'Technische Daten',

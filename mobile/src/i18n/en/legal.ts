@@ -41,7 +41,7 @@ export const legalCatalog = {
       },
       {
         title: 'Groups',
-        text: 'If you join a group, its members see your display name, your posts and, if you turn it on, your weight change in percent. If a member reports a post, we receive its text by e-mail for review.',
+        text: 'If you join a group, its members see your display name, your posts and, if you turn it on, your weight change in percent. If a member reports a post, we receive its text by e-mail and keep it until we have reviewed it. We also store whom you block. Your posts are deleted when you leave. The legal basis is the consent that you give by joining, posting and turning sharing on (Art. 9(2)(a) GDPR).',
       },
       {
         title: 'Technical data',
