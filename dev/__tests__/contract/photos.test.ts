@@ -95,3 +95,24 @@ test('a tombstone deletes the object', async () => {
 
   await expect(photoApi.downloadPhoto(key)).rejects.toMatchObject({ code: 'not_found' });
 });
+
+test('the tombstone of a move to the device beats a newer edit', async () => {
+  const { syncApi, photoId: id } = await createAccountWithPhoto();
+  const record = toSyncRecord('photo', {
+    id,
+    updatedAt: '2026-06-02T07:30:00.000Z',
+    data: null,
+    isMovedToDevice: true,
+  });
+  await syncApi.pushChanges([record]);
+
+  const { results } = await syncApi.pushChanges([
+    toSyncRecord('photo', {
+      id,
+      updatedAt: systemClock.now(),
+      data: { takenAt: TAKEN_AT, caption: 'Woche 1' },
+    }),
+  ]);
+
+  expect(results).toEqual([{ status: 'stale', record }]);
+});

@@ -29,6 +29,7 @@ function applyChange(server: FakeServer, user: FakeUser, change: SyncRecord): Pu
   if (field) return { status: 'rejected', code: 'invalid_field', field };
 
   const record = findRecord(user, change.entity, change.id);
+  if (record?.deletionReason === 'moved_to_device') return { status: 'stale', record };
   if (record && record.updatedAt >= change.updatedAt) return { status: 'stale', record };
   if (calculateAgeMs(server, change.updatedAt) < -MAX_CLOCK_SKEW_MS) {
     const updatedAtMs = Math.max(Date.parse(server.clock.now()), record ? Date.parse(record.updatedAt) + 1 : 0);

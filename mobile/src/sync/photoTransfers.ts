@@ -1,8 +1,8 @@
 import { ApiError, hasErrorCode, isConnectionError } from '@/api/apiError';
 import {
-  detachFromCloud,
   findNextUpload,
   findPhoto,
+  finishMoveToDevice,
   listAcknowledgedMoves,
   updatePhotoStorage,
 } from '@/db/repositories/photos';
@@ -21,7 +21,7 @@ async function uploadFile(
     return { uploadState: 'uploaded', remoteKey: key, uploadErrorCode: null };
   } catch (error) {
     // These say nothing about the photo, which stays pending until the next sync.
-    if (isConnectionError(error) || hasErrorCode(error, 'invalid_refresh_token')) throw error;
+    if (isConnectionError(error) || hasErrorCode(error, 'invalid_refresh_token', 'rate_limited')) throw error;
     return {
       uploadState: 'failed',
       uploadErrorCode: error instanceof ApiError ? error.code : 'file_missing',
@@ -49,11 +49,12 @@ async function deleteRemoteObject({ apis }: SyncContext, remoteKey: string): Pro
 /** Makes each moving photo device-only, once the server holds neither its record nor its object. */
 export async function completeMovesToDevice(context: SyncContext): Promise<void> {
   const { database, onChange, random } = context;
-  for (const { id, remoteKey, updatedAt } of await listAcknowledgedMoves(database)) {
+  for (const photo of await listAcknowledgedMoves(database)) {
+    const { id, remoteKey, updatedAt } = photo;
     if (remoteKey !== null) await deleteRemoteObject(context, remoteKey);
     await database.transaction(async (transaction) => {
       const isUnchanged = (await findPhoto(transaction, id))?.updatedAt === updatedAt;
-      if (isUnchanged) await detachFromCloud(transaction, id, random.createId());
+      if (isUnchanged) await finishMoveToDevice(transaction, photo, random.createId());
     });
     onChange(['photo']);
   }

@@ -1,10 +1,11 @@
 import { and, desc, eq, isNotNull, notInArray, type SQL } from 'drizzle-orm';
+import { v5 as createUuidV5 } from 'uuid';
 import type { Timestamp } from '@/domain/dates';
 import type { PhotoData } from '@/domain/entities';
 import { getPhotoFileName, type Photo, type StorageMode } from '@/domain/photos';
 import { isInList, upsertRows } from '../bulkStatements';
 import type { Database } from '../database';
-import { calculateUpdateTime, queueVersions } from '../recordVersions';
+import { calculateUpdateTime, queueVersions, storeVersions } from '../recordVersions';
 import { obsoletePhotoFiles, pendingChanges, photos } from '../schema';
 import { deleteRecord, saveRecord } from '../writeRecords';
 
@@ -106,10 +107,18 @@ export async function startMoveToDevice(transaction: Database, id: string, now: 
   const photo = await findPhoto(transaction, id);
   if (!photo?.localUri) throw new Error(`photo ${id} cannot move to the device: localUri is null`);
   const updatedAt = calculateUpdateTime(now, photo.updatedAt);
-  await updatePhotoStorage(transaction, id, { isMovingToDevice: true });
+  await transaction.update(photos).set({ updatedAt, isMovingToDevice: true }).where(eq(photos.id, id));
   await queueVersions(transaction, 'photo', [{ id, updatedAt, data: null, isMovedToDevice: true }]);
-  // A switch back to the cloud must be newer than the tombstone.
-  await transaction.update(photos).set({ updatedAt }).where(eq(photos.id, id));
+}
+
+/** Makes a moving photo device-only as `newId`, and leaves a tombstone under its old ID. */
+export async function finishMoveToDevice(
+  transaction: Database,
+  { id, updatedAt }: Photo,
+  newId: string,
+): Promise<void> {
+  await detachFromCloud(transaction, id, newId);
+  await storeVersions(transaction, 'photo', [{ id, updatedAt, data: null, isMovedToDevice: true }]);
 }
 
 /** Edits a photo. Before a switch to `device`, its file must be on this phone. */
@@ -118,9 +127,14 @@ export function updatePhoto(database: Database, input: PhotoInput, now: Timestam
     const photo = await findPhoto(transaction, input.id);
     if (!photo) throw new Error(`photo ${input.id} does not exist`);
 
-    if (input.storageMode === 'cloud' && (photo.storageMode === 'device' || photo.isMovingToDevice)) {
-      const values = { storageMode: 'cloud', uploadState: 'pending', isMovingToDevice: false } as const;
-      await updatePhotoStorage(transaction, photo.id, values);
+    if (input.storageMode === 'cloud' && photo.isMovingToDevice) {
+      // The tombstone is final and may have reached the server, so the photo returns under a new ID.
+      const newId = createUuidV5(`${photo.id} ${photo.updatedAt}`, createUuidV5.URL);
+      await finishMoveToDevice(transaction, photo, newId);
+      return updatePhoto(transaction, { ...input, id: newId }, now);
+    }
+    if (input.storageMode === 'cloud' && photo.storageMode === 'device') {
+      await updatePhotoStorage(transaction, photo.id, { storageMode: 'cloud', uploadState: 'pending' });
     }
     await saveRecord(transaction, 'photo', input, now);
     if (input.storageMode === 'device' && photo.storageMode === 'cloud') {

@@ -185,6 +185,34 @@ describe('from cloud to device', () => {
     expect(server.photoObjects.size).toBe(0);
   });
 
+  test('a later offline edit on another phone does not put the photo back on the server', async () => {
+    const { server, first, second } = await createPhonesWithCloudPhoto();
+    await switchMode(second, 'device');
+    first.clock.advanceTime(1000);
+    await updatePhoto(
+      first.database,
+      { ...photo, caption: 'Woche 2', storageMode: 'cloud' },
+      first.clock.now(),
+    );
+
+    await syncInOrder(second, first);
+
+    expect(await readPhotoState(first)).toEqual({ statuses: ['device'], fileCount: 1 });
+    expect(server.photoObjects.size).toBe(0);
+  });
+
+  test('a restore of the server does not bring the record back', async () => {
+    const { server, first } = await createPhonesWithCloudPhoto();
+    const backup = structuredClone(server.users);
+    await switchMode(first, 'device');
+    await first.sync();
+
+    Object.assign(server, { users: backup, syncEpoch: 'restored' });
+    await first.sync();
+
+    expect(await listPhotos((await addPhone(server)).database)).toEqual([]);
+  });
+
   test('switching back after the tombstone was sent uploads the file again', async () => {
     const { server, first } = await createPhonesWithCloudPhoto();
     jest.spyOn(first.apis.photoApi, 'deletePhoto').mockRejectedValueOnce(new ApiError('offline'));

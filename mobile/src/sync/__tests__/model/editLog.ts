@@ -26,7 +26,7 @@ interface LoggedWrite {
 /** Applies edits as the app's screens do, and records what the user may expect of them. */
 export function createEditLog() {
   const writes: LoggedWrite[] = [];
-  const movedFiles: { phone: FaultyPhone; fileName: string }[] = [];
+  const movedFiles: { phone: FaultyPhone; id: string; fileName: string }[] = [];
   const phonesWithInvalidRow = new Set<FaultyPhone>();
   let editCount = 0;
 
@@ -45,7 +45,7 @@ export function createEditLog() {
       const fileName = await loadPhotoFile(photo).catch(() => null);
       if (fileName === null) return false;
       await updatePhoto(database, { ...input, storageMode: 'device' }, phone.clock.now());
-      movedFiles.push({ phone, fileName });
+      movedFiles.push({ phone, id, fileName });
     } else if (action === 'save') {
       await updatePhoto(database, input, phone.clock.now());
     } else {

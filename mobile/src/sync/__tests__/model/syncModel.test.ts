@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { readUpdateTimes } from '@/db/recordVersions';
 import { listPhotos } from '@/db/repositories/photos';
 import { pendingChanges } from '@/db/schema';
 import type { Account } from '@/providers/openAccount';
@@ -36,9 +37,20 @@ async function discardRejectedRows(phones: FaultyPhone[], { phonesWithInvalidRow
   }
 }
 
-async function assertNewestWritesSurvive(account: Account, { writes }: EditLog) {
+async function assertUnsentEditsAreShown({ database }: Account) {
+  for (const { entity, rowId, updatedAt } of await database.select().from(pendingChanges)) {
+    expect((await readUpdateTimes(database, entity, [rowId])).get(rowId)).toBe(updatedAt);
+  }
+}
+
+async function assertNewestWritesSurvive(account: Account, { writes, movedFiles }: EditLog) {
   for (const write of writes) {
     const { marker, updatedAt = '' } = await readSlot(account, write.slot);
+    if (movedFiles.some(({ id }) => id === write.id)) {
+      // A move to the device beats every other write.
+      expect(marker).toBeUndefined();
+      continue;
+    }
     expect(Date.parse(updatedAt)).toBeGreaterThanOrEqual(Date.parse(write.minUpdatedAt));
     expect(writes).toContainEqual(expect.objectContaining({ id: write.id, marker }));
     if (marker !== undefined) expect(marker).not.toBe(write.replacedMarker);
@@ -95,7 +107,9 @@ async function runHistory({ clockOffsetsMs, steps }: History) {
 
   for (const { phoneIndex, step } of steps) {
     const phone = phones[phoneIndex];
-    if (phone) await runStep(phone, step);
+    if (!phone) throw new Error(`phoneIndex ${phoneIndex} is out of range`);
+    await runStep(phone, step);
+    await assertUnsentEditsAreShown(phone.getAccount());
   }
   await settlePhones(phones);
   await discardRejectedRows(phones, editLog);
