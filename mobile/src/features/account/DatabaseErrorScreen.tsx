@@ -26,7 +26,11 @@ export function DatabaseErrorScreen(): ReactNode {
         </>
       }
     >
-      <EmptyState icon={BookLock} title={t('databaseError.title')} message={t('databaseError.message')}>
+      <EmptyState
+        icon={reopening.isSuccess ? undefined : BookLock}
+        title={t('databaseError.title')}
+        message={t('databaseError.message')}
+      >
         {/* A retry that succeeds leaves this screen. */}
         {reopening.isSuccess && (
           <Banner accent="error" message={t('databaseError.retryFailed', { email: operator.email })} />

@@ -97,29 +97,26 @@ function PhotoViewer({ photos, initialId }: { photos: Photo[]; initialId: string
         label={t('photoOf', { date: locale.formatDate(date, 'dayMonthYear') })}
         onIndexChange={selectIndex}
       />
-      <ScrollView
-        style={styles.details}
-        contentContainerStyle={[styles.detailsContent, { paddingBottom: insets.bottom + spacing.sm }]}
-      >
+      <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
         <PhotoDetails photo={photo} />
-        <Row justify="space-between">
-          <IconButton
-            label={t('viewer.newer')}
-            icon={ChevronLeft}
-            disabled={index === 0}
-            onPress={() => selectIndex(index - 1)}
-          />
-          <AppText variant="caption" color="secondaryText" tabular>
-            {t('viewer.position', { position: index + 1, total: photos.length })}
-          </AppText>
-          <IconButton
-            label={t('viewer.older')}
-            icon={ChevronRight}
-            disabled={index === photos.length - 1}
-            onPress={() => selectIndex(index + 1)}
-          />
-        </Row>
       </ScrollView>
+      <Row justify="space-between" style={[styles.pagination, { paddingBottom: insets.bottom + spacing.sm }]}>
+        <IconButton
+          label={t('viewer.newer')}
+          icon={ChevronLeft}
+          disabled={index === 0}
+          onPress={() => selectIndex(index - 1)}
+        />
+        <AppText variant="caption" color="secondaryText" tabular>
+          {t('viewer.position', { position: index + 1, total: photos.length })}
+        </AppText>
+        <IconButton
+          label={t('viewer.older')}
+          icon={ChevronRight}
+          disabled={index === photos.length - 1}
+          onPress={() => selectIndex(index + 1)}
+        />
+      </Row>
     </Screen>
   );
 }
@@ -145,6 +142,7 @@ export function PhotoViewerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { flexGrow: 0, maxHeight: '40%' },
-  detailsContent: { gap: spacing.sm, padding: spacing.lg },
+  details: { flexGrow: 0, maxHeight: '30%' },
+  detailsContent: { padding: spacing.lg, paddingBottom: spacing.sm },
+  pagination: { paddingHorizontal: spacing.lg },
 });
