@@ -5,15 +5,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/design/components/Button';
 import { EmptyState } from '@/design/components/EmptyState';
+import { LoadingState } from '@/design/components/LoadingState';
 import { QueryState } from '@/design/components/QueryState';
 import { TabScrollView } from '@/design/components/TabScrollView';
 import { calculateDisplayChange } from '@/domain/units';
+import { EntryRow } from '@/features/diary/EntryRow';
+import { MonthList } from '@/features/diary/MonthList';
 import { useLocale } from '@/providers/LocaleProvider';
+import { useDosePeriods } from '@/queries/dosePeriods';
 import { useLocalValue } from '@/queries/localValues';
 import { useProfile } from '@/queries/profile';
-import { storedChartPeriod, useWeightList } from '@/queries/weightEntries';
-import { EntryRow } from '../diary/EntryRow';
-import { MonthList } from '../diary/MonthList';
+import { storedChartPeriod, usePeriodWeights, useWeightList } from '@/queries/weightEntries';
 import { useDeleteWeightEntry } from './useDeleteWeightEntry';
 import { WeightChartCard } from './WeightChartCard';
 
@@ -23,9 +25,15 @@ export function WeightSection(): ReactNode {
   const { weightUnit } = useProfile();
   const listQuery = useWeightList();
   const periodQuery = useLocalValue(storedChartPeriod);
+  const chartQueries = [
+    usePeriodWeights(periodQuery.data ?? storedChartPeriod.defaultValue),
+    useDosePeriods({ includesWeightChange: false }),
+  ];
   const deleteWeightEntry = useDeleteWeightEntry();
 
   if (listQuery.data?.length === 0) return <WeightEmptyState />;
+  // The chart's data loads first, so that the chart is in the list's first frame and does not wait for the rows.
+  if ([periodQuery, ...chartQueries].some((query) => query.isPending)) return <LoadingState />;
   return (
     <QueryState query={listQuery}>
       {(entries) => (
