@@ -10,7 +10,7 @@ export function getMembership(server: FakeServer, userId: string): FakeMembershi
   return membership;
 }
 
-export function listMembers(server: FakeServer, group: FakeGroup): FakeMembership[] {
+function listMembers(server: FakeServer, group: FakeGroup): FakeMembership[] {
   return [...server.memberships.values()].filter((membership) => membership.group === group);
 }
 
