@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createWeightEntry } from '@/testing/diaryRows';
 import { createTestProfile } from '@/testing/fakeAccount';
 import { actRemotely, renderGroup } from '@/testing/renderGroup';
-import { press } from '@/testing/userActions';
+import { press, setSwitch } from '@/testing/userActions';
 import { postMilestone } from '@etappe/dev/accounts/groups';
 
 const SWITCH_LABEL = 'Share weight change in percent';
@@ -61,26 +61,18 @@ test('posts a change below the first step on request', async () => {
 });
 
 test('switches sharing on in Settings', async () => {
-  await renderGroup({ initialUrl: '/settings' });
+  const { anna } = await renderGroup({ initialUrl: '/settings' });
 
-  await fireEvent(
-    await screen.findByRole('switch', { name: SWITCH_LABEL, disabled: false }),
-    'valueChange',
-    true,
-  );
+  await setSwitch(SWITCH_LABEL, true);
 
-  expect(await screen.findByRole('switch', { name: SWITCH_LABEL, checked: true })).toBeVisible();
+  expect((await anna.apis.groupApi.getGroupState()).group?.shareWeightPercent).toBe(true);
 });
 
 test('deletes the milestones when sharing is switched off', async () => {
   const { anna } = await renderGroup({ initialUrl: '/group/details' });
   await actRemotely(() => postMilestone(anna, -5));
 
-  await fireEvent(
-    await screen.findByRole('switch', { name: SWITCH_LABEL, checked: true }),
-    'valueChange',
-    false,
-  );
+  await setSwitch(SWITCH_LABEL, false);
   await press('Stop sharing');
 
   expect((await anna.apis.groupApi.listPosts()).posts).toEqual([]);
