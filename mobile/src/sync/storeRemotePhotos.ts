@@ -1,6 +1,6 @@
 import type { SyncRecord } from '@/api/syncApi';
 import type { Database } from '@/db/database';
-import { getIds, storeVersions, type RecordVersion } from '@/db/recordVersions';
+import { calculateUpdateTime, getIds, storeVersions, type RecordVersion } from '@/db/recordVersions';
 import {
   detachFromCloud,
   listPhotosById,
@@ -25,17 +25,18 @@ export async function storeRemotePhotos(
   const localPhotos = await listPhotosById(transaction, getIds(records));
   const localPhotosById = new Map(localPhotos.map((photo) => [photo.id, photo]));
   const versions: RecordVersion[] = [];
-  const supersededMoveIds: string[] = [];
+  const supersedingRecords: SyncRecord[] = [];
 
   for (const record of records.filter((candidate) => candidate.entity === 'photo')) {
     const localPhoto = localPhotosById.get(record.id);
+    if (localPhoto?.isMovingToDevice && record.deletionReason === null) supersedingRecords.push(record);
+
     if (record.data) {
       const uploadState = getUploadState(record.data.remoteKey, localPhoto);
       versions.push({
         ...toRecordVersion(record),
         data: { ...record.data, storageMode: 'cloud', uploadState },
       });
-      if (localPhoto?.isMovingToDevice) supersededMoveIds.push(record.id);
     } else if (!localPhoto?.isMovingToDevice) {
       // This phone's own move ends in `completeMovesToDevice`, once the object's deletion is confirmed.
       if (record.deletionReason === 'moved_to_device' && localPhoto?.isAddedOnThisDevice) {
@@ -47,6 +48,8 @@ export async function storeRemotePhotos(
 
   await markFilesObsolete(transaction, getIds(versions.filter(({ data }) => data === null)));
   await storeVersions(transaction, 'photo', versions);
-  // Another phone's newer edit beat the tombstone. The photo must still leave the server.
-  for (const id of supersededMoveIds) await startMoveToDevice(transaction, id, clock.now());
+  // Another phone's edit or deletion was newer. Only the tombstone of a move keeps the photo off the server.
+  for (const { id, updatedAt } of supersedingRecords) {
+    await startMoveToDevice(transaction, id, calculateUpdateTime(clock.now(), updatedAt));
+  }
 }

@@ -201,6 +201,18 @@ describe('from cloud to device', () => {
     expect(server.photoObjects.size).toBe(0);
   });
 
+  test('it stays final when another phone has pushed a newer deletion', async () => {
+    const { first, second } = await createPhonesWithCloudPhoto();
+    await switchMode(second, 'device');
+    first.clock.advanceTime(1000);
+    await deletePhoto(first.database, photo.id, first.clock.now());
+
+    await syncInOrder(first, second);
+
+    const { records } = await first.apis.syncApi.pullRecords(null);
+    expect(records.at(-1)).toMatchObject({ id: photo.id, deletionReason: 'moved_to_device' });
+  });
+
   test('a restore of the server does not bring the record back', async () => {
     const { server, first } = await createPhonesWithCloudPhoto();
     const backup = structuredClone(server.users);
