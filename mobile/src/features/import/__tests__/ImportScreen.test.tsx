@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listMedications } from '@/db/repositories/medications';
 import { listWeightMeasurements } from '@/db/repositories/weightEntries';
 import type { FakeAccountOptions } from '@/testing/fakeAccount';
 import { renderApp } from '@/testing/renderApp';
+import { setSwitch } from '@/testing/userActions';
 import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
 
 async function pickFile(buttonName: RegExp, content: Buffer, options?: FakeAccountOptions) {
@@ -55,7 +56,7 @@ test('Undo removes the imported entries', async () => {
 test('a new medication is active when the user says that it is current', async () => {
   const { user, database } = await pickCsv('Date,Medication\n2026-02-04,Wegovy 1 mg');
 
-  await fireEvent(await screen.findByRole('switch', { name: 'I currently use Wegovy' }), 'valueChange', true);
+  await setSwitch('I currently use Wegovy', true);
   await user.press(screen.getByRole('button', { name: 'Import 1 entry' }));
 
   await screen.findByText('1 entry imported');

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '@/testing/renderApp';
+import { setSwitch } from '@/testing/userActions';
 import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
 import type { FakeServices } from '@etappe/dev/fakes/fakeServices';
 import { FAKE_JPEG_BYTES } from '@etappe/dev/fakes/photoServices';
@@ -22,10 +23,6 @@ async function openReportScreen() {
   await app.user.press(await screen.findByRole('button', { name: 'Create PDF report' }));
   await screen.findByText('3 questions with room for answers');
   return app;
-}
-
-function setSwitch(name: string, value: boolean) {
-  return fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
 }
 
 async function waitForSharedHtml({ documents }: FakeServices) {
@@ -65,13 +62,14 @@ test("a custom range through today includes this morning's weight", async () => 
 });
 
 test('remembers the chosen sections', async () => {
-  const { user } = await openReportScreen();
+  const { user, services } = await openReportScreen();
 
   await setSwitch('Check-ins', false);
   await user.press(screen.getByRole('button', { name: 'Back' }));
   await user.press(await screen.findByRole('button', { name: 'Create PDF report' }));
+  await user.press(await screen.findByRole('button', { name: 'Create PDF' }));
 
-  expect(await screen.findByRole('switch', { name: 'Check-ins' })).not.toBeChecked();
+  expect(await waitForSharedHtml(services)).not.toContain('Symptoms');
 });
 
 test('needs at least one section', async () => {
