@@ -23,3 +23,26 @@ impl ConcurrencyLimit {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use futures_util::FutureExt;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn acquire_waits_while_all_permits_are_held() {
+        let limit = ConcurrencyLimit::new(1);
+        let _permit = limit.acquire().await;
+
+        assert!(limit.acquire().now_or_never().is_none());
+    }
+
+    #[tokio::test]
+    async fn acquire_succeeds_after_a_permit_is_dropped() {
+        let limit = ConcurrencyLimit::new(1);
+        drop(limit.acquire().await);
+
+        assert!(matches!(limit.acquire().now_or_never(), Some(Ok(_))));
+    }
+}

@@ -9,13 +9,13 @@ import { LoadingState } from '@/design/components/LoadingState';
 import { QueryState } from '@/design/components/QueryState';
 import { TabScrollView } from '@/design/components/TabScrollView';
 import { calculateDisplayChange } from '@/domain/units';
-import { EntryRow } from '@/features/diary/EntryRow';
-import { MonthList } from '@/features/diary/MonthList';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useDosePeriods } from '@/queries/dosePeriods';
 import { useLocalValue } from '@/queries/localValues';
 import { useProfile } from '@/queries/profile';
 import { storedChartPeriod, usePeriodWeights, useWeightList } from '@/queries/weightEntries';
+import { EntryRow } from '../diary/EntryRow';
+import { MonthList } from '../diary/MonthList';
 import { useDeleteWeightEntry } from './useDeleteWeightEntry';
 import { WeightChartCard } from './WeightChartCard';
 
