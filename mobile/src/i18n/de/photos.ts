@@ -28,7 +28,8 @@ export const photosCatalog: Catalog['photos'] = {
     label: 'Speicherort des Fotos',
     device: {
       title: 'Nur auf dem Gerät',
-      message: 'Wird nie hochgeladen. Ohne Datenexport geht es mit diesem Gerät verloren.',
+      message:
+        'Wird nie hochgeladen und geht mit diesem Gerät verloren. Per Export und Wiederherstellung zieht es auf ein neues Handy um.',
     },
     cloud: {
       title: 'Cloud',

@@ -25,7 +25,8 @@ export const photosCatalog = {
     label: 'Where to keep the photo',
     device: {
       title: 'Device only',
-      message: 'Never uploaded. It is lost if this device is lost, unless you have exported your data.',
+      message:
+        'Never uploaded, so it is lost if this device is lost. Export and restore move it to a new phone.',
     },
     cloud: { title: 'Cloud', message: 'Stored encrypted on our server in Germany, for all your phones.' },
   },
