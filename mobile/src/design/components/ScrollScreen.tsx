@@ -23,6 +23,8 @@ export function ScrollScreen({ footer, children, ...headerProps }: Props): React
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
+        // A hardware keyboard must be able to scroll a screen that has no control.
+        tabIndex={0}
         contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) }]}
       >
         {children}
