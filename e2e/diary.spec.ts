@@ -103,7 +103,7 @@ test('the list reaches the oldest of 182 weights with few rows mounted', async (
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(page.getByRole('button', { name: /108\.1\skg/ })).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 60_000 });
 
   expect(await page.getByRole('button', { name: /\skg/ }).count()).toBeLessThan(60);
 });

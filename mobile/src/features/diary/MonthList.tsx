@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { groups } from 'd3-array';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '@/design/components/CardSegment';
 import { Section } from '@/design/components/Section';
@@ -21,7 +21,7 @@ type ListItem<Entry> =
   | { type: 'month'; key: LocalDate }
   | { type: 'entry'; key: string; entry: Entry; isFirst: boolean; isLast: boolean };
 
-/** A virtualised list with one card per month. */
+/** A virtualised list with one card per month. FlashList crashes if `entries` changes in a deferred render. */
 export function MonthList<Entry extends { id: string }>({
   entries,
   getTimestamp,
@@ -30,11 +30,7 @@ export function MonthList<Entry extends { id: string }>({
   onEndReached,
 }: Props<Entry>): ReactNode {
   const { formatDate, timeZone } = useLocale();
-  // Swipeable rows are slow to mount, and the header above them should appear first.
-  const deferredEntries = useDeferredValue(entries, []);
-  const months = groups(deferredEntries, (entry) =>
-    getMonthStart(toLocalDate(getTimestamp(entry), timeZone)),
-  );
+  const months = groups(entries, (entry) => getMonthStart(toLocalDate(getTimestamp(entry), timeZone)));
   const items = months.flatMap(([monthStart, monthEntries]): ListItem<Entry>[] => [
     { type: 'month', key: monthStart },
     ...monthEntries.map((entry, index) => ({
