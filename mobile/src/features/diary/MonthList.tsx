@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { groups } from 'd3-array';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '@/design/components/CardSegment';
 import { Section } from '@/design/components/Section';
@@ -21,7 +21,19 @@ type ListItem<Entry> =
   | { type: 'month'; key: LocalDate }
   | { type: 'entry'; key: string; entry: Entry; isFirst: boolean; isLast: boolean };
 
-/** A virtualised list with one card per month. FlashList crashes if `entries` changes in a deferred render. */
+// `useDeferredValue` is no alternative: FlashList crashes when its data changes in an interruptible render.
+function useIsAfterFirstFrame(): boolean {
+  const [isAfterFirstFrame, setIsAfterFirstFrame] = useState(false);
+  useEffect(() => {
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(() => setIsAfterFirstFrame(true));
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return isAfterFirstFrame;
+}
+
+/** A virtualised list with one card per month. */
 export function MonthList<Entry extends { id: string }>({
   entries,
   getTimestamp,
@@ -30,7 +42,11 @@ export function MonthList<Entry extends { id: string }>({
   onEndReached,
 }: Props<Entry>): ReactNode {
   const { formatDate, timeZone } = useLocale();
-  const months = groups(entries, (entry) => getMonthStart(toLocalDate(getTimestamp(entry), timeZone)));
+  // Swipeable rows are slow to mount, and the header above them should appear first.
+  const showsRows = useIsAfterFirstFrame();
+  const months = groups(showsRows ? entries : [], (entry) =>
+    getMonthStart(toLocalDate(getTimestamp(entry), timeZone)),
+  );
   const items = months.flatMap(([monthStart, monthEntries]): ListItem<Entry>[] => [
     { type: 'month', key: monthStart },
     ...monthEntries.map((entry, index) => ({
@@ -49,7 +65,7 @@ export function MonthList<Entry extends { id: string }>({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      onEndReached={onEndReached}
+      onEndReached={showsRows ? onEndReached : undefined}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={tabContentStyle}
