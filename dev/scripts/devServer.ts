@@ -4,7 +4,8 @@ export function getReadinessUrl(apiUrl: string): string {
   return `${apiUrl}/health/ready`;
 }
 
-/** Returns the environment of a dev server at `apiUrl` that keeps its accounts out of the dev database. */
+/** Each test server has its own database. Servers that share one take each other's mail jobs. */
 export function createTestServerEnvironment(apiUrl: string): Record<string, string> {
-  return { BIND_ADDRESS: `127.0.0.1:${new URL(apiUrl).port}`, DATABASE_NAME: 'etappe_e2e' };
+  const { port } = new URL(apiUrl);
+  return { BIND_ADDRESS: `127.0.0.1:${port}`, DATABASE_NAME: `etappe_e2e_${port}` };
 }
