@@ -11,8 +11,7 @@ export const validationCatalog: Catalog['validation'] = {
   futureTime: 'Dieser Zeitpunkt liegt in der Zukunft.',
   dateTooEarly: 'Wähle ein Datum ab dem Jahr 2000.',
   invalidEmail: 'Gib eine gültige E-Mail-Adresse ein.',
-  passwordTooShort: 'Verwende mindestens 10 Zeichen.',
-  passwordTooLong: 'Verwende höchstens 128 Zeichen.',
+  passwordTooShort: 'Verwende mindestens {{minLength}} Zeichen.',
   invalidCode: 'Gib die 6 Ziffern aus der E-Mail ein.',
   invalidInviteCode: 'Gib die 8 Zeichen des Einladungscodes ein.',
 };

@@ -9,8 +9,7 @@ export const validationCatalog = {
   futureTime: 'That time is in the future.',
   dateTooEarly: 'Choose a date in the year 2000 or later.',
   invalidEmail: 'Enter a valid e-mail address.',
-  passwordTooShort: 'Use at least 10 characters.',
-  passwordTooLong: 'Use at most 128 characters.',
+  passwordTooShort: 'Use at least {{minLength}} characters.',
   invalidCode: 'Enter the 6 digits from the e-mail.',
   invalidInviteCode: 'Enter the 8 characters of the invite code.',
 };
