@@ -35,7 +35,7 @@ export async function renderGroup({
 }
 
 /** Runs a request of another phone, whose live update changes the rendered app. */
-export async function actRemotely(request: () => Promise<unknown>) {
+export async function runRemoteRequest(request: () => Promise<unknown>) {
   await act(async () => {
     await request();
   });

@@ -16,7 +16,7 @@ async function renderWithAppLock() {
   return app;
 }
 
-async function spendTimeInBackground({ appLifecycle, clock }: FakeServices, durationMs: number) {
+async function simulateBackground({ appLifecycle, clock }: FakeServices, durationMs: number) {
   await act(() => {
     appLifecycle.emitEvent('background');
     clock.advanceTime(durationMs);
@@ -29,7 +29,7 @@ test('a declined offer disappears and leaves the app unlocked', async () => {
   services.deviceLock.state.isPromptAccepted = false;
 
   await press('No thanks');
-  await spendTimeInBackground(services, DAY_MS);
+  await simulateBackground(services, DAY_MS);
 
   await waitFor(() => expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen());
   expect(screen.getByText('Hello, Anna')).toBeOnTheScreen();
@@ -63,7 +63,7 @@ test('a failed prompt at launch keeps the diary hidden', async () => {
 test('a short stay in the background does not lock', async () => {
   const { services } = await renderWithAppLock();
 
-  await spendTimeInBackground(services, MINUTE_MS - 1);
+  await simulateBackground(services, MINUTE_MS - 1);
 
   expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('a short stay in the background does not lock', async () => {
 test('setting the clock back does not avoid the lock', async () => {
   const { services } = await renderWithAppLock();
 
-  await spendTimeInBackground(services, -DAY_MS);
+  await simulateBackground(services, -DAY_MS);
 
   expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('an open form keeps its text while the app is locked', async () => {
   const { services } = await renderWithAppLock();
   await press('Log weight');
   await fill('Weight', '92.4');
-  await spendTimeInBackground(services, MINUTE_MS);
+  await simulateBackground(services, MINUTE_MS);
   await waitFor(() => expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled());
 
   services.deviceLock.state.isPromptAccepted = true;
@@ -93,7 +93,7 @@ test('a phone whose screen lock was removed opens the diary', async () => {
   const { services } = await renderWithAppLock();
   services.deviceLock.state.isEnrolled = false;
 
-  await spendTimeInBackground(services, DAY_MS);
+  await simulateBackground(services, DAY_MS);
 
   expect(await screen.findByText('Hello, Anna')).toBeOnTheScreen();
 });

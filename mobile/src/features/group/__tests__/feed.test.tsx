@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestProfile } from '@/testing/fakeAccount';
-import { actRemotely, renderGroup } from '@/testing/renderGroup';
+import { runRemoteRequest, renderGroup } from '@/testing/renderGroup';
 import { fill, press } from '@/testing/userActions';
 import { pushDiary } from '@etappe/dev/accounts/createAccount';
 import { postMessage } from '@etappe/dev/accounts/groups';
 
 async function openPostOptions(role: 'owner' | 'member') {
   const context = await renderGroup({ role });
-  await actRemotely(() => postMessage(context.mira, 'Good morning'));
+  await runRemoteRequest(() => postMessage(context.mira, 'Good morning'));
   await context.user.press(await screen.findByText('Good morning'));
   return context;
 }
@@ -46,7 +46,7 @@ test('marks the tab until the new post has been seen', async () => {
   const { mira } = await renderGroup({ initialUrl: '/' });
   await screen.findByRole('tab', { name: 'Group' });
 
-  await actRemotely(() => postMessage(mira, 'Good morning'));
+  await runRemoteRequest(() => postMessage(mira, 'Good morning'));
   await press('Group, new posts', 'tab');
 
   expect(await screen.findByRole('tab', { name: 'Group' })).toBeVisible();
@@ -57,7 +57,7 @@ test("pulls another phone's change on a live update", async () => {
   await screen.findByText('Anna');
   const profile = createTestProfile(anna.userId, { displayName: 'Anni', updatedAt: services.clock.now() });
 
-  await actRemotely(() => pushDiary(anna.apis, { profile }));
+  await runRemoteRequest(() => pushDiary(anna.apis, { profile }));
 
   expect(await screen.findByText('Anni')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { formatInviteCode } from '@/domain/group';
-import { actRemotely, renderGroup } from '@/testing/renderGroup';
+import { runRemoteRequest, renderGroup } from '@/testing/renderGroup';
 import { fill, press } from '@/testing/userActions';
 import { createFakeServices } from '@etappe/dev/fakes/fakeServices';
 
@@ -126,7 +126,7 @@ test('says that the group was dissolved until the user dismisses it', async () =
   const { anna, mira } = await renderGroup();
   await screen.findByText('No posts yet');
 
-  await actRemotely(() => mira.apis.groupApi.dissolveGroup());
+  await runRemoteRequest(() => mira.apis.groupApi.dissolveGroup());
   expect(await screen.findByText(/^Your group was dissolved/)).toBeVisible();
   await press('Got it');
 

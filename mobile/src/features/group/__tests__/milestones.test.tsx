@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createWeightEntry } from '@/testing/diaryRows';
 import { createTestProfile } from '@/testing/fakeAccount';
-import { actRemotely, renderGroup } from '@/testing/renderGroup';
+import { runRemoteRequest, renderGroup } from '@/testing/renderGroup';
 import { press, setSwitch } from '@/testing/userActions';
 import { postMilestone } from '@etappe/dev/accounts/groups';
 
@@ -15,7 +15,7 @@ async function renderWithWeight(weightKg: number, shareWeightPercent: boolean) {
       weightEntries: [createWeightEntry('2026-12-01', weightKg)],
     }),
   });
-  await actRemotely(() => context.anna.apis.groupApi.setSharing({ shareWeightPercent }));
+  await runRemoteRequest(() => context.anna.apis.groupApi.setSharing({ shareWeightPercent }));
   await screen.findByText('No posts yet');
   return context;
 }
@@ -70,7 +70,7 @@ test('switches sharing on in Settings', async () => {
 
 test('deletes the milestones when sharing is switched off', async () => {
   const { anna } = await renderGroup({ initialUrl: '/group/details' });
-  await actRemotely(() => postMilestone(anna, -5));
+  await runRemoteRequest(() => postMilestone(anna, -5));
 
   await setSwitch(SWITCH_LABEL, false);
   await press('Stop sharing');

@@ -19,7 +19,7 @@ const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_PER_RUN_MS = 30_000;
 
 /** Syncs without faults. A round can cause an upload or a tombstone, which the next one distributes. */
-async function settlePhones(phones: FaultyPhone[]) {
+async function syncAllPhones(phones: FaultyPhone[]) {
   for (let round = 0; round < 3; round++) {
     for (const phone of phones) await phone.sync();
   }
@@ -111,7 +111,7 @@ async function runHistory({ clockOffsetsMs, steps }: History) {
     await runStep(phone, step);
     await assertUnsentEditsAreShown(phone.getAccount());
   }
-  await settlePhones(phones);
+  await syncAllPhones(phones);
   await discardRejectedRows(phones, editLog);
 
   // A new phone shows exactly what the server holds.
