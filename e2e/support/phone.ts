@@ -28,9 +28,12 @@ export async function createPhone(context: BrowserContext, t: Translate) {
 
   return {
     page,
+    /** A second session would reset the safe-area insets. */
+    devToolsSession,
     /** Starts the app at `path`. */
     async launch(path = '/') {
-      await page.goto(path);
+      // A form that has just closed goes back in the history, which aborts a navigation.
+      await expect(() => page.goto(path)).toPass({ timeout: 60_000 });
       await expect(page.getByRole('button').first()).toBeVisible();
     },
     /** A string must equal the button's label. */
