@@ -1,7 +1,10 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { deleteCacheDirectory } from '../storage/cacheDirectory';
+import { appendBytes, readBytesInChunks } from '../storage/fileBytes';
 
 export interface PickedFile {
   name: string;
@@ -19,7 +22,7 @@ export interface Documents {
   shareFile: (fileName: string) => Promise<void>;
   /** Returns no files when the picker was cancelled. */
   pickFiles: (options: { multiple: boolean }) => Promise<PickedFile[]>;
-  /** Deletes every created file and the copies of picked files. */
+  /** Deletes every created file, the copies of picked files and the leftovers of interrupted image encodings. */
   deleteTemporaryFiles: () => void;
 }
 
@@ -28,12 +31,12 @@ const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
 const PRINT_TIMEOUT_MS = 120_000;
 const PDF_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 const ZIP_TYPE = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
-const OUTPUT_DIRECTORY_NAME = 'exports';
-/** The last two belong to expo-print and expo-document-picker. */
-const CACHE_DIRECTORY_NAMES = [OUTPUT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
+const TEMPORARY_DIRECTORY_NAME = 'documents';
+/** Where expo-print, expo-document-picker and expo-image-manipulator write. */
+const LIBRARY_DIRECTORY_NAMES = ['Print', 'DocumentPicker', 'ImageManipulator'];
 
-function getOutputFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
+function getTemporaryFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, fileName);
 }
@@ -52,27 +55,29 @@ function printWithTimeout(html: string): Promise<{ uri: string }> {
   });
 }
 
+async function moveToTemporaryFile({ name, uri }: DocumentPickerAsset, index: number): Promise<PickedFile> {
+  const file = getTemporaryFile(`picked-${index}`);
+  await new File(uri).move(file, { overwrite: true });
+  return { name, byteCount: file.size, readBytes: () => readBytesInChunks(file) };
+}
+
 export const deviceDocuments: Documents = {
   async printPdf(fileName, html) {
     const { uri } = await printWithTimeout(html);
-    await new File(uri).move(getOutputFile(fileName), { overwrite: true });
+    await new File(uri).move(getTemporaryFile(fileName), { overwrite: true });
   },
-  createFile: (fileName) => getOutputFile(fileName).write(''),
-  appendToFile: (fileName, bytes) => getOutputFile(fileName).write(bytes, { append: true }),
+  createFile: (fileName) => getTemporaryFile(fileName).write(''),
+  appendToFile: (fileName, bytes) => appendBytes(getTemporaryFile(fileName), bytes),
   shareFile: (fileName) =>
-    shareAsync(getOutputFile(fileName).uri, fileName.endsWith('.pdf') ? PDF_TYPE : ZIP_TYPE),
+    shareAsync(getTemporaryFile(fileName).uri, fileName.endsWith('.pdf') ? PDF_TYPE : ZIP_TYPE),
   async pickFiles({ multiple }) {
+    // iOS already returns a copy, outside the cache. Copying it again would leave that one behind.
+    const copyToCacheDirectory = Platform.OS === 'android';
     // No type filter: Android's file providers report CSV and ZIP files under many MIME types.
-    const { assets } = await getDocumentAsync({ multiple });
-    return (assets ?? []).map(({ name, uri }) => {
-      const file = new File(uri);
-      return { name, byteCount: file.size, readBytes: () => file.bytes() };
-    });
+    const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory });
+    return Promise.all((assets ?? []).map(moveToTemporaryFile));
   },
   deleteTemporaryFiles() {
-    for (const name of CACHE_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
+    [TEMPORARY_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES].forEach(deleteCacheDirectory);
   },
 };

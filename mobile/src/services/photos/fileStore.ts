@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { toTimestamp, type Timestamp } from '@/domain/dates';
+import { appendBytes } from '../storage/fileBytes';
 import { createPrivateDirectory, getPrivateDirectory } from '../storage/privateDirectory';
 
 export interface StoredFile {
@@ -54,7 +55,7 @@ export function createDeviceFileStore(...pathSegments: string[]): FileStore {
         fileName + PARTIAL_FILE_EXTENSION,
       );
       partialFile.create({ overwrite: true });
-      await partialFile.write(bytes);
+      await appendBytes(partialFile, bytes);
       await partialFile.move(getFile(fileName), { overwrite: true });
     },
 

@@ -1,4 +1,3 @@
-import { Directory, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -7,6 +6,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { deleteCacheDirectory } from '../storage/cacheDirectory';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -50,8 +50,5 @@ export const devicePhotoPicker: PhotoPicker = {
     return result && 'assets' in result ? toPickedImage(result) : null;
   },
 
-  deleteCachedImages() {
-    const directory = new Directory(Paths.cache, PICKER_CACHE_DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
-  },
+  deleteCachedImages: () => deleteCacheDirectory(PICKER_CACHE_DIRECTORY_NAME),
 };

@@ -8,13 +8,13 @@ export interface DatabaseFiles {
   hasDatabase: (userId: string) => Promise<boolean>;
   /** Creates the database if it does not exist. `key` is 32 bytes in hexadecimal. */
   openDatabase: (userId: string, key: string) => Promise<SqliteConnection>;
-  /** Keeps a closed database under another name, so that the next `openDatabase` creates an empty one. */
+  /** Moves a closed database to an archive directory, so that the next `openDatabase` creates an empty one. */
   archiveDatabase: (userId: string) => Promise<void>;
   /** Deletes a closed database and its archived copies. */
   deleteDatabase: (userId: string) => Promise<void>;
 }
 
-// SQLite adds -wal and -shm files, so each database has a directory that is renamed or deleted as a whole.
+// SQLite adds -wal and -shm files, so each database has a directory that is moved or deleted as a whole.
 const ROOT_DIRECTORY_NAME = 'databases';
 const ACTIVE_DIRECTORY_NAME = 'active';
 const FILE_NAME = 'diary.db';
@@ -46,10 +46,11 @@ export const deviceDatabaseFiles: DatabaseFiles = {
     return createSqliteConnection(database);
   },
 
-  archiveDatabase(userId) {
-    getPrivateDirectory(ROOT_DIRECTORY_NAME, userId, ACTIVE_DIRECTORY_NAME).rename(`archived-${Date.now()}`);
-    return Promise.resolve();
-  },
+  // Before Android 8, `rename` leaves a directory's files where they are.
+  archiveDatabase: (userId) =>
+    getPrivateDirectory(ROOT_DIRECTORY_NAME, userId, ACTIVE_DIRECTORY_NAME).move(
+      createPrivateDirectory(ROOT_DIRECTORY_NAME, userId, `archived-${Date.now()}`),
+    ),
 
   deleteDatabase(userId) {
     const directory = getPrivateDirectory(ROOT_DIRECTORY_NAME, userId);

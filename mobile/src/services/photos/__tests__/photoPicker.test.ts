@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { devicePhotoPicker } from '../photoPicker';
 
@@ -25,4 +26,13 @@ test('returns null for an interrupted pick that failed', async () => {
   jest.mocked(getPendingResultAsync).mockResolvedValue({ code: 'ERR_FAILED', message: 'failed' });
 
   expect(await devicePhotoPicker.takePendingImage()).toBeNull();
+});
+
+test("deletes the picker's copies", () => {
+  const copy = new File(Paths.cache, 'ImagePicker', 'a.heic');
+  copy.create({ intermediates: true });
+
+  devicePhotoPicker.deleteCachedImages();
+
+  expect(copy.exists).toBe(false);
 });

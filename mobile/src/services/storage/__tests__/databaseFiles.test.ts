@@ -68,14 +68,14 @@ test('reports the error of a statement, not that of its finalization', async () 
   await expect(connection.execute('commit', [])).rejects.toThrow('database or disk is full');
 });
 
-test('archiving keeps the file under another name', async () => {
+test('archiving keeps the file in another directory', async () => {
   await createDatabaseFile('archived-user');
-  expect(await deviceDatabaseFiles.hasDatabase('archived-user')).toBe(true);
 
   await deviceDatabaseFiles.archiveDatabase('archived-user');
 
   expect(await deviceDatabaseFiles.hasDatabase('archived-user')).toBe(false);
-  expect(getPrivateDirectory('databases', 'archived-user').list()).toHaveLength(1);
+  const archives = getPrivateDirectory('databases', 'archived-user').list();
+  expect(archives.map(({ uri }) => new File(uri, 'active', 'diary.db').exists)).toEqual([true]);
 });
 
 test('deleting leaves the database of another account', async () => {
