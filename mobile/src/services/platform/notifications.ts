@@ -17,7 +17,7 @@ export interface ReminderNotification {
 export interface Notifications {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: (channelName: string) => Promise<NotificationPermission>;
-  /** Makes the system's pending notifications equal `notifications`. */
+  /** Makes the system's pending notifications equal `notifications`, and dismisses the delivered ones with their IDs. */
   replaceSchedule: (notifications: ReminderNotification[], channelName: string) => Promise<void>;
   /** Removes pending and delivered notifications. */
   cancelAll: () => Promise<void>;
@@ -43,10 +43,23 @@ async function createChannel(name: string): Promise<void> {
   });
 }
 
+/** Android's "Turn off" on a notification blocks its channel and leaves the permission granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  return (await isChannelBlocked()) ? 'denied' : toPermission(await ExpoNotifications.getPermissionsAsync());
+}
+
 async function replaceSchedule(notifications: ReminderNotification[], channelName: string): Promise<void> {
   await createChannel(channelName);
-  // Scheduling under an existing identifier replaces that notification, so an interruption leaves no gap.
   for (const { id, medicationId, triggerAt, title, body } of notifications) {
+    // A delivered notification with this ID is outdated, usually because its injection has been logged.
+    await ExpoNotifications.dismissNotificationAsync(id);
+    // Scheduling under an existing identifier replaces that notification, so an interruption leaves no gap.
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { medicationId } },
@@ -89,7 +102,7 @@ export function createDeviceNotifications(): Notifications {
   // A cancellation must not overtake a schedule that is still being written.
   const mutex = new Mutex();
   return {
-    getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
+    getPermission,
     async requestPermission(channelName) {
       // Android shows its prompt only once a channel exists.
       await createChannel(channelName);

@@ -1,7 +1,7 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Button, Platform } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createI18n } from '@/i18n/createI18n';
 import { press } from '@/testing/userActions';
@@ -24,12 +24,12 @@ async function openPicker(props: Pick<DateTimePickerProps, 'mode' | 'value' | 'm
           label="When"
           languageTag="en-GB"
           timeZone="Europe/Berlin"
-          renderTrigger={(onPress) => <Button title="Open" onPress={onPress} />}
+          renderTrigger={(onPress) => <Pressable role="button" aria-label="Open" onPress={onPress} />}
         />
       </SafeAreaInsetsContext>
     </I18nextProvider>,
   );
-  await press(/open/i);
+  await press('Open');
   const nativeControl =
     Platform.OS === 'android' ? jest.mocked(DateTimePickerAndroid.open) : jest.mocked(NativeDateTimePicker);
   return nativeControl.mock.lastCall?.[0];

@@ -3,11 +3,14 @@ import { Platform } from 'react-native';
 import { createDeviceNotifications } from '../notifications';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(() => [
     { identifier: 'reminder-a' },
     { identifier: 'reminder-b' },
@@ -15,7 +18,8 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: () => ({
     notification: { request: { content: { data: { medicationId: 'a' } } } },
   }),
-  getPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(() => ({ granted: true })),
   requestPermissionsAsync: jest.fn(() => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -47,6 +51,32 @@ test('cancels only the notifications that are no longer planned', async () => {
   expect(library.cancelScheduledNotificationAsync.mock.calls).toEqual([['reminder-b']]);
 });
 
+test('dismisses the delivered reminder when its successor is scheduled', async () => {
+  await createDeviceNotifications().replaceSchedule([REMINDER], 'Reminders');
+
+  expect(library.dismissNotificationAsync.mock.calls).toEqual([['reminder-a']]);
+});
+
+test('a cancellation waits for a schedule that is being written', async () => {
+  const notifications = createDeviceNotifications();
+
+  await Promise.all([notifications.replaceSchedule([REMINDER], 'Reminders'), notifications.cancelAll()]);
+
+  const [scheduleOrder = NaN] = library.scheduleNotificationAsync.mock.invocationCallOrder;
+  const [cancelOrder] = library.cancelAllScheduledNotificationsAsync.mock.invocationCallOrder;
+  expect(cancelOrder).toBeGreaterThan(scheduleOrder);
+});
+
+test('a blocked channel counts as denied on Android only', async () => {
+  library.getNotificationChannelAsync.mockResolvedValueOnce({
+    importance: ExpoNotifications.AndroidImportance.NONE,
+  } as ExpoNotifications.NotificationChannel);
+
+  expect(await createDeviceNotifications().getPermission()).toBe(
+    Platform.OS === 'android' ? 'denied' : 'granted',
+  );
+});
+
 test('a permission request creates the channel on Android only', async () => {
   await createDeviceNotifications().requestPermission('Reminders');
 
@@ -57,7 +87,7 @@ test.each([
   { canAskAgain: true, expected: 'askable' },
   { canAskAgain: false, expected: 'denied' },
 ])('a missing permission with canAskAgain $canAskAgain is $expected', async ({ canAskAgain, expected }) => {
-  library.getPermissionsAsync.mockResolvedValue({
+  library.getPermissionsAsync.mockResolvedValueOnce({
     granted: false,
     canAskAgain,
   } as ExpoNotifications.NotificationPermissionsStatus);
