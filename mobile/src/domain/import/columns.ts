@@ -15,13 +15,14 @@ const COLUMN_KEYS = {
   weight: `weight gewicht bodyweight koerpergewicht recordedweight measuredweight scaleweight actualweight
     currentweight aktuellesgewicht istgewicht bodymass recorded`,
   unit: 'weightunit gewichtseinheit unit units einheit',
-  medication: `medication medicationname medikament medicine drug praeparat arzneimittel wirkstoff shot injection
+  medication: `medication medicationname medikament medicine drug praeparat arzneimittel wirkstoff shot jab injection
     injektion spritze`,
-  person: 'user username member person profile benutzer benutzername nutzer profil name',
+  person: `user username member familymember familymembers person profile benutzer benutzername nutzer
+    familienmitglied familienmitglieder profil name`,
   dose: 'dose dosis dosage dosierung',
   site: 'site injectionsite shotsite stelle einstichstelle injektionsstelle spritzstelle koerperstelle',
   taken: 'taken injected genommen gespritzt',
-  injectionNote: 'shotnotes shotnote injectionnotes injectionnote',
+  injectionNote: 'shotnotes shotnote jabnotes injectionnotes injectionnote',
   note: 'note notes notiz notizen comment comments kommentar kommentare bemerkung bemerkungen anmerkung remarks log',
 };
 

@@ -25,7 +25,8 @@ export type SkipReason =
   | 'weightOutOfRange'
   | 'missingMedication'
   | 'unclearTakenStatus'
-  | 'textTooLong';
+  | 'textTooLong'
+  | 'otherTable';
 
 export interface SkippedLine {
   /** 1-based. */

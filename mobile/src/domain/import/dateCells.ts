@@ -75,6 +75,10 @@ export function readDateParts(parts: string[], dateOrder: DateOrder): LocalDate 
   return isLocalDate(date) ? date : null;
 }
 
+export function isTimeCell(cell: string): boolean {
+  return cell.includes(':') && TIME_PATTERN.test(cell.toLowerCase());
+}
+
 function convertTo24Hours(hour: number, suffix: string): number {
   if (!/^[ap]/.test(suffix)) return hour;
   return hour > 12 ? NaN : (hour % 12) + (suffix.startsWith('p') ? 12 : 0);

@@ -13,20 +13,14 @@ import type {
   DateOrder,
   ImportedInjection,
   SkippedLine,
+  SkipReason,
 } from './csvTypes';
 import { detectDateOrder, listDateReadings } from './dateOrder';
 import { toMedicationKey } from './injectionCells';
-import {
-  assignTimeColumn,
-  getCell,
-  getColumnName,
-  getWeightCell,
-  hasExtraCells,
-  parseInjection,
-  parseWeight,
-  type RowContext,
-} from './parseRow';
+import { parseInjection, parseWeight, type RowContext } from './parseRow';
 import { readTable, type CsvTable } from './readTable';
+import { getCell, getColumnName, getWeightCell, hasExtraCells } from './tableCells';
+import { applyDateHeadings, assignTimeColumn } from './tableLayouts';
 import { findCommentUnit, findCommonCellUnit, isNumberWithoutUnit } from './weightCells';
 
 interface ParseSettings extends CsvOptions {
@@ -81,6 +75,10 @@ function removeRepeats<Entry>(entries: Entry[], getKey: (entry: Entry) => string
   });
 }
 
+function createSkippedLine({ lineNumber, cells }: CsvRow, reason: SkipReason, table: CsvTable): SkippedLine {
+  return { lineNumber, reason, text: cells.join(table.delimiter).slice(0, MAX_EXCERPT_LENGTH) };
+}
+
 async function parseRows(context: RowContext, onProgress: ProgressListener): Promise<CsvContent> {
   const { table } = context;
   const allWeights: WeightEntryData[] = [];
@@ -98,11 +96,10 @@ async function parseRows(context: RowContext, onProgress: ProgressListener): Pro
       else allInjections.push(result);
     }
     const reason = results.find((result) => typeof result === 'string');
-    if (!reason) return;
-    const text = row.cells.join(table.delimiter).slice(0, MAX_EXCERPT_LENGTH);
-    skippedLines.push({ lineNumber: row.lineNumber, reason, text });
+    if (reason) skippedLines.push(createSkippedLine(row, reason, table));
   }
   await processInBatches(table.rows, (rows) => rows.forEach(parseRow), onProgress);
+  if (table.nextHeaderRow) skippedLines.push(createSkippedLine(table.nextHeaderRow, 'otherTable', table));
 
   const weights = removeRepeats(allWeights, (weight) => `${weight.measuredAt} ${weight.weightKg}`);
   const injections = removeRepeats(
@@ -124,7 +121,7 @@ async function parseRows(context: RowContext, onProgress: ProgressListener): Pro
 export async function parseCsv(bytes: Uint8Array, settings: ParseSettings): Promise<CsvResult> {
   const tableOrError = readTable(bytes);
   if ('code' in tableOrError) return { status: 'failed', error: tableOrError };
-  const table = assignTimeColumn(tableOrError);
+  const table = applyDateHeadings(assignTimeColumn(tableOrError));
   if (hasSeveralPeople(table)) {
     return { status: 'failed', error: { code: 'severalPeople', columnName: getColumnName('person', table) } };
   }

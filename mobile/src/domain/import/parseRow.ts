@@ -3,7 +3,6 @@ import type { WeightEntryData } from '../entities';
 import { toNullableText } from '../fieldSchemas';
 import { countCodePoints, isFutureEntryTime, MAX_TEXT_LENGTHS, MIN_ENTRY_DATE } from '../limits';
 import { toLocalDate } from '../timeZones';
-import { toColumnKey, type ColumnRole } from './columns';
 import {
   DATE_ORDERS,
   type CsvRow,
@@ -14,7 +13,8 @@ import {
 import { parseDateCell, parseTimeOnDate, readDateParts } from './dateCells';
 import { parseMedicationCell, parseSiteCell, parseTakenCell } from './injectionCells';
 import type { CsvTable } from './readTable';
-import { isNumberWithoutUnit, parseUnitName, parseWeightCell, type MassUnit } from './weightCells';
+import { getCell, getDoseCell, getWeightCell } from './tableCells';
+import { parseUnitName, parseWeightCell, type MassUnit } from './weightCells';
 
 export interface RowContext {
   table: CsvTable;
@@ -25,47 +25,6 @@ export interface RowContext {
   medicationName: string | undefined;
   now: Timestamp;
   timeZone: string;
-}
-
-const VERBATIM_ROLES: ColumnRole[] = ['medication', 'dose', 'note', 'injectionNote'];
-const EMPTY_CELL_PATTERN = /^([-–—]+|#?n\/a|#nv|na|nan|null|none|k\. ?a\.)$/i;
-
-export function getCell(row: CsvRow, role: ColumnRole, table: CsvTable): string {
-  const cell = row.cells[table.columnIndexes[role] ?? -1] ?? '';
-  if (EMPTY_CELL_PATTERN.test(cell)) return '';
-  // NFKC turns full-width digits and special spaces into plain ones.
-  return VERBATIM_ROLES.includes(role) ? cell : cell.normalize('NFKC');
-}
-
-export function getColumnName(role: ColumnRole, table: CsvTable): string {
-  return table.columnNames[table.columnIndexes[role] ?? -1] ?? '';
-}
-
-/** Appends the row's unit cell, if the table has one. */
-export function getWeightCell(row: CsvRow, table: CsvTable): string {
-  const cell = getCell(row, 'weight', table);
-  const unitCell = getCell(row, 'unit', table);
-  return unitCell && parseUnitName(unitCell) && isNumberWithoutUnit(cell) ? `${cell} ${unitCell}` : cell;
-}
-
-/** In Shotsy's layout, recognised by its "Shot" column, "Time" belongs to the injection alone. */
-export function assignTimeColumn(table: CsvTable): CsvTable {
-  const { time, injectionTime } = table.columnIndexes;
-  if (injectionTime !== undefined || toColumnKey(getColumnName('medication', table)) !== 'shot') return table;
-  return { ...table, columnIndexes: { ...table.columnIndexes, time: undefined, injectionTime: time } };
-}
-
-/** Detects an unquoted delimiter in a value, such as the decimal comma of 87,4 in a comma-separated file. */
-export function hasExtraCells(
-  { cells }: CsvRow,
-  { columnNames, columnIndexes, delimiter }: CsvTable,
-): boolean {
-  if (cells.length <= columnNames.length) return false;
-  const hasSplitDecimal = [columnIndexes.weight, columnIndexes.dose].some(
-    (index) =>
-      index !== undefined && /^\d+,\d{1,2}( ?[a-z]+)?$/i.test(cells.slice(index, index + 2).join(delimiter)),
-  );
-  return hasSplitDecimal || cells.slice(columnNames.length).some((cell) => cell !== '');
 }
 
 function parseEntryTime(
@@ -112,14 +71,6 @@ export function parseWeight(row: CsvRow, context: RowContext): WeightEntryData |
   if (typeof weightKg === 'string') return weightKg;
   const note = parseNoteCell(getCell(row, 'note', table));
   return isTooLong(note, 'note') ? 'textTooLong' : { measuredAt: entryTime.time, weightKg, note };
-}
-
-/** Completes a bare number with the unit from the column name ("Dosis (mg)") or from the unit column. */
-function getDoseCell(row: CsvRow, table: CsvTable): string {
-  const cell = getCell(row, 'dose', table);
-  if (!isNumberWithoutUnit(cell)) return cell;
-  const unit = /m[gl]\b/i.exec(`${getColumnName('dose', table)} ${getCell(row, 'unit', table)}`)?.[0];
-  return unit ? `${cell} ${unit.toLowerCase()}` : cell;
 }
 
 /** Returns null for a row without an injection, and for an injection that was not taken. */

@@ -15,11 +15,16 @@ interface Header {
   columnIndexes: ColumnIndexes;
 }
 
-export interface CsvTable extends Header {
-  /** The title and comment lines above the header. */
-  preamble: string;
+interface Body {
   /** Without empty rows, comments and repeated headers. */
   rows: CsvRow[];
+  /** The header of another table below this one. Nothing after it is read. */
+  nextHeaderRow?: CsvRow;
+}
+
+export interface CsvTable extends Header, Body {
+  /** The title and comment lines above the header. */
+  preamble: string;
 }
 
 function decodeText(bytes: Uint8Array): string | null {
@@ -62,24 +67,32 @@ function isDataRow(cells: string[], { columnNames }: Header): boolean {
   return !isComment && cells.some((cell, index) => cell !== '' && cell !== columnNames[index]);
 }
 
-function readRows(body: string, header: Header): CsvRow[] | CsvError {
-  const rows: CsvRow[] = [];
+function repeatsDateColumnName(cells: string[], { columnNames, columnIndexes }: Header): boolean {
+  return cells.some((cell, index) => index === columnIndexes.date && cell === columnNames[index]);
+}
+
+function readBody(text: string, header: Header): Body | CsvError {
+  const body: Body = { rows: [] };
   let error: CsvError | undefined;
   let lineNumber = header.lineIndex + 2;
-  Papa.parse<string[]>(body, {
+  Papa.parse<string[]>(text, {
     delimiter: header.delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
       const cells = data.map(cleanCell);
-      if (isDataRow(cells, header)) rows.push({ lineNumber, cells });
+      if (isDataRow(cells, header)) {
+        const isNextHeader = body.rows.length > 0 && repeatsDateColumnName(cells, header);
+        if (isNextHeader) body.nextHeaderRow = { lineNumber, cells };
+        else body.rows.push({ lineNumber, cells });
+      }
       // After a stray quote, the following lines would be read as part of one cell.
       if (errors.length > 0) error = { code: 'malformedQuotes', lineNumber };
-      if (rows.length > MAX_CSV_ROW_COUNT) error = { code: 'tooManyRows' };
-      if (error) parser.abort();
+      if (body.rows.length > MAX_CSV_ROW_COUNT) error = { code: 'tooManyRows' };
+      if (error ?? body.nextHeaderRow) parser.abort();
       lineNumber += data.join('').split('\n').length;
     },
   });
-  return error ?? rows;
+  return error ?? body;
 }
 
 export function readTable(bytes: Uint8Array): CsvTable | CsvError {
@@ -97,8 +110,7 @@ export function readTable(bytes: Uint8Array): CsvTable | CsvError {
   if (columnName !== undefined) return { code: 'duplicateColumn', columnName };
 
   const bodyOffset = firstLines.slice(0, header.lineIndex + 1).join('\n').length + 1;
-  const rows = readRows(text.slice(bodyOffset), header);
-  return 'code' in rows
-    ? rows
-    : { ...header, preamble: firstLines.slice(0, header.lineIndex).join('\n'), rows };
+  const body = readBody(text.slice(bodyOffset), header);
+  if ('code' in body) return body;
+  return { ...header, ...body, preamble: firstLines.slice(0, header.lineIndex).join('\n') };
 }

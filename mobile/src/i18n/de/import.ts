@@ -73,6 +73,7 @@ export const importCatalog: Catalog['import'] = {
     missingMedication: 'Kein Medikament genannt',
     unclearTakenStatus: 'Unklar, ob gespritzt wurde',
     textTooLong: 'Notiz, Name oder Dosis zu lang',
+    otherTable: 'Hier beginnt eine weitere Tabelle, die nicht gelesen wird',
   },
   result: {
     title_one: '{{count}} Eintrag importiert',

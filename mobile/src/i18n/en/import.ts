@@ -68,6 +68,7 @@ export const importCatalog = {
     missingMedication: 'No medication named',
     unclearTakenStatus: 'Unclear whether it was injected',
     textTooLong: 'Note, name or dose too long',
+    otherTable: 'Another table starts here and is not read',
   },
   result: {
     title_one: '{{count}} entry imported',

@@ -56,6 +56,30 @@ describe('layout', () => {
     expect(content.skippedLines).toMatchObject([{ lineNumber: 4 }]);
   });
 
+  test('reads no value of a second table as a weight', async () => {
+    const content = await parseContent('Date,kg\n2026-02-18,86.9\n\nFoods\nDate,Calories In\n2026-02-18,350');
+
+    expect(content).toMatchObject({
+      weights: [{ weightKg: 86.9 }],
+      skippedLines: [{ lineNumber: 5, reason: 'otherTable' }],
+    });
+  });
+
+  test('a time without a date does not take the date of the reading above it', async () => {
+    const content = await parseContent('Time,kg\n2026-02-18,86.9\n7:05,87.1');
+
+    expect(content.skippedLines).toMatchObject([{ lineNumber: 3, reason: 'invalidDate' }]);
+  });
+
+  test.each(['Shot', 'Jab'])('next to a %s column, the time belongs to the injection', async (name) => {
+    const content = await parseContent(`Date,${name},Time,kg\n2026-02-18,Wegovy 1 mg,20:00,86.9`);
+
+    expect(content).toMatchObject({
+      weights: [{ measuredAt: NOON }],
+      injections: [{ injectedAt: '2026-02-18T19:00:00.000Z' }],
+    });
+  });
+
   test('keeps a repeated reading once', async () => {
     const content = await parseContent('Date,kg\n2026-02-18,86.9\n2026-02-18,86.9');
 
@@ -182,6 +206,7 @@ describe('unreadable files', () => {
     ['noValueColumn', 'Date,Target weight\n2026-02-18,75'],
     ['duplicateColumn', 'Date,Weight,Weight\n2026-02-18,87,64'],
     ['severalPeople', 'Name,Date,kg\nAnna,2026-02-18,87\nBen,2026-02-18,74'],
+    ['severalPeople', 'Time,Family Members,kg\n2026-02-18,Anna,87\n2026-02-18,Ben,74'],
     ['malformedQuotes', 'Date,kg,Note\n2026-02-18,87,"open\n2026-02-19,86,'],
     ['tooManyRows', `Date,kg\n${'2026-02-18,87\n'.repeat(MAX_CSV_ROW_COUNT + 1)}`],
     ['fileTooLarge', 'a'.repeat(MAX_CSV_BYTE_COUNT + 1)],
