@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { Stored } from './entities';
 import { ENTITY_NAMES, ENTITY_SCHEMAS, type EntityData, type EntityName } from './entityNames';
 import { idSchema, timestampSchema } from './fieldSchemas';
+import { STORAGE_MODES } from './photos';
 
 // docs/data-formats.md describes this format. Every later release must still read version 1.
 
@@ -34,7 +35,7 @@ export const manifestSchema = v.object({
 });
 
 const photoStorageSchema = v.object({
-  storageMode: v.picklist(['device', 'cloud']),
+  storageMode: v.picklist(STORAGE_MODES),
   /** The path within the same part. Null when the file could not be included. */
   file: v.nullable(v.pipe(v.string(), v.regex(/^photos\/[\w-]+\.jpg$/))),
 });

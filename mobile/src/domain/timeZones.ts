@@ -1,5 +1,6 @@
 import { addDays, DAY_MS, toTimestamp } from './dates';
 import type { DateRange, LocalDate, LocalTime, Timestamp } from './dates';
+import { memoize } from './memoize';
 
 /** `start` is inclusive, `end` is exclusive. */
 export interface TimestampRange {
@@ -9,12 +10,8 @@ export interface TimestampRange {
 
 const WEEK_MS = 7 * DAY_MS;
 
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
-const offsetsByWeek = new Map<string, number>();
-
-function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
+const getWallClockFormat = memoize(
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
@@ -23,10 +20,8 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
       day: 'numeric',
       hour: 'numeric',
       minute: 'numeric',
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
-}
+    }),
+);
 
 // @date-fns/tz is not used here: on Hermes it needs the Format.JS polyfills and their time zone database.
 function readOffsetMs(epochMs: number, timeZone: string): number {
@@ -45,18 +40,16 @@ function readOffsetMs(epochMs: number, timeZone: string): number {
   return wallClockMs - new Date(epochMs).setUTCSeconds(0, 0);
 }
 
-function getWeekOffsetMs(weekIndex: number, timeZone: string): number {
-  const key = `${timeZone} ${weekIndex}`;
-  const offsetMs = offsetsByWeek.get(key) ?? readOffsetMs(weekIndex * WEEK_MS, timeZone);
-  offsetsByWeek.set(key, offsetMs);
-  return offsetMs;
-}
+const getWeekOffsetReader = memoize((timeZone: string) =>
+  memoize((weekIndex: number) => readOffsetMs(weekIndex * WEEK_MS, timeZone)),
+);
 
 // Intl calls are slow on Hermes. Only an instant in a week with a DST change needs a call of its own.
 function getOffsetMs(epochMs: number, timeZone: string): number {
+  const readWeekOffsetMs = getWeekOffsetReader(timeZone);
   const weekIndex = Math.floor(epochMs / WEEK_MS);
-  const offsetMs = getWeekOffsetMs(weekIndex, timeZone);
-  return offsetMs === getWeekOffsetMs(weekIndex + 1, timeZone) ? offsetMs : readOffsetMs(epochMs, timeZone);
+  const offsetMs = readWeekOffsetMs(weekIndex);
+  return offsetMs === readWeekOffsetMs(weekIndex + 1) ? offsetMs : readOffsetMs(epochMs, timeZone);
 }
 
 function formatWallClock(timestamp: Timestamp, timeZone: string): string {

@@ -1,6 +1,6 @@
 import type { DateOrder } from './csvTypes';
 import { splitWords } from './splitWords';
-import { parseUnitName, type MassUnit } from './weightCells';
+import { findOnlyUnit, parseUnitName, type MassUnit } from './weightCells';
 
 /**
  * The names of each column as `toColumnKey` spells them, the preferred one first. Only a whole name matches,
@@ -41,8 +41,7 @@ export function toColumnKey(name: string): string {
 }
 
 export function findColumnUnit(name: string): MassUnit | undefined {
-  const units = new Set(splitWords(name).flatMap((word) => parseUnitName(word) ?? []));
-  return units.size === 1 ? [...units][0] : undefined;
+  return findOnlyUnit(splitWords(name));
 }
 
 export function findColumnDateOrder(name: string): DateOrder | undefined {

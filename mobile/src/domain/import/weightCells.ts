@@ -23,7 +23,8 @@ export function parseUnitName(name: string): MassUnit | undefined {
   return UNIT_NAMES.find(([, names]) => names.includes(lowerCaseName))?.[0];
 }
 
-function findOnlyUnit(names: (string | undefined)[]): MassUnit | undefined {
+/** Returns undefined when `names` has no unit or several. */
+export function findOnlyUnit(names: (string | undefined)[]): MassUnit | undefined {
   const units = new Set([...new Set(names)].flatMap((name) => parseUnitName(name ?? '') ?? []));
   return units.size === 1 ? [...units][0] : undefined;
 }

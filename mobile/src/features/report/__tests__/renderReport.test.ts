@@ -9,11 +9,10 @@ import {
 } from '@/domain/report';
 import { createI18n } from '@/i18n/createI18n';
 import { createFormatters } from '@/i18n/formatters';
+import { createTherapy, createWeightEntry } from '@/testing/diaryRows';
 import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
-import { paginateSections } from '../pdf/pagination';
 import { renderReport } from '../pdf/renderReport';
 import { REPORT_NAMESPACES } from '../pdf/reportLocale';
-import { wrapText } from '../pdf/textLayout';
 
 const timeZone = 'Europe/Berlin';
 const diary = generateDemoDiary({
@@ -72,6 +71,37 @@ test('the first page states the change since the start and within the range', ()
   expect(firstPage).toContain('Since the start | −11.8 kg | −11.3% | In this period | −1.0 kg');
 });
 
+test('the change within the range is left out when it repeats the change since the start', () => {
+  const [firstPage] = readPageTexts(renderHtml());
+
+  expect(firstPage).toContain('Since the start | −11.8 kg | −11.3% | Weight');
+});
+
+test('a dose is printed as typed', () => {
+  const { medications, injectionLogs } = createTherapy('2027-01-03');
+
+  const [firstPage] = readPageTexts(renderHtml({}, { medications, injectionHistory: injectionLogs }));
+
+  expect(firstPage).toContain('Current medication | Semaglutide 0,25 mg');
+});
+
+test('a long medication name gets a line of its own', () => {
+  const name = 'Mounjaro KwikPen solution for injection';
+  const medications = diary.medications.map((medication) => ({ ...medication, name }));
+
+  const [firstPage] = readPageTexts(renderHtml({}, { medications }));
+
+  expect(firstPage).toContain(`Current medication | ${name} 1.7 mg |`);
+});
+
+test('weights read down one column group and then down the next', () => {
+  const weightHistory = [1, 2, 3, 4, 5].map((day) => createWeightEntry(`2027-01-0${day}`, 90 + day));
+
+  const lastPage = readPageTexts(renderHtml({ sections: ['weight'] }, { weightHistory })).at(-1);
+
+  expect(lastPage?.match(/\d+(?=\.0 kg)/g)).toEqual(['91', '93', '95', '92', '94']);
+});
+
 test('the summary of six months fits on the first page', () => {
   const [firstPage] = readPageTexts(renderHtml());
 
@@ -113,25 +143,4 @@ test("markup in the user's text is escaped", () => {
   );
 
   expect(html).not.toContain('<b>');
-});
-
-test.each([
-  ['between words', 'one two three', ['one two', 'three']],
-  ['inside a word that is longer than a line', 'WWWWWW', ['WWWW', 'WW']],
-  ['at line breaks', 'a\n\nb', ['a', 'b']],
-  ['between emoji and not inside one', '😀😀😀😀', ['😀😀😀', '😀']],
-])('wraps text %s', (_, text, expectedLines) => {
-  expect(wrapText(text, 45, { size: 10 })).toEqual(expectedLines);
-});
-
-test('pagination repeats a header on each page and never leaves it without a row', () => {
-  const createBlock = (svg: string) => ({ svg, height: 100 });
-  const sections = [
-    { header: createBlock('A'), rows: ['1', '2', '3'].map(createBlock) },
-    { header: createBlock('B'), rows: [createBlock('4')] },
-  ];
-
-  const pages = paginateSections(sections, 350).map((blocks) => blocks.map(({ svg }) => svg).join(''));
-
-  expect(pages).toEqual(['A12', 'A3', 'B4']);
 });

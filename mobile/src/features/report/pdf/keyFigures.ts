@@ -12,6 +12,7 @@ import {
   type Block,
 } from './svg';
 import { EMPTY_CELL } from './table';
+import { measureText } from './textLayout';
 
 interface Figure {
   label: string;
@@ -67,32 +68,50 @@ function listWeightFigures(
           detail: formatSignedPercent(calculatePercentChange(reference.weightKg, latest.weightKg)),
         }
       : { label, value: null };
+  const firstEntry = entries[0] ?? null;
+  const repeatsTotalChange = firstEntry?.weightKg === start?.weightKg;
   return [
     describeWeight(t('pdf.startWeight'), start),
     describeWeight(t('pdf.latestWeight'), latest),
     describeChange(t('pdf.sinceStart'), start),
-    describeChange(t('pdf.inRange'), entries[0] ?? null),
+    ...(repeatsTotalChange ? [] : [describeChange(t('pdf.inRange'), firstEntry)]),
   ];
 }
 
-/** The first row holds a medication and the weight figures; each further medication gets a row. */
-export function createKeyFigures(report: Report, locale: ReportLocale): Section {
-  const medications = report.injections?.currentMedications ?? [];
-  const weightFigures = report.weight?.latest ? listWeightFigures(report.weight, report.unit, locale) : [];
-  const label = locale.t(
-    report.range.endDate < report.today ? 'pdf.medicationAtEnd' : 'pdf.currentMedication',
-  );
+/** Gives `figures` equal widths from `x` to the right margin. */
+function createFigureRow(figures: Figure[], x = 0): Block {
+  const width = (CONTENT_WIDTH - x) / figures.length;
+  return overlayBlocks(figures.map((figure, index) => createFigure(figure, x + index * width, width)));
+}
 
-  const medicationBlocks = medications.map((medication, index) => {
-    const width = index === 0 && weightFigures.length > 0 ? MEDICATION_WIDTH : CONTENT_WIDTH;
-    return createFigure({ label, ...describeMedication(medication, locale) }, 0, width);
-  });
-  const weightX = medications.length > 0 ? MEDICATION_WIDTH : 0;
-  const weightWidth = (CONTENT_WIDTH - weightX) / weightFigures.length;
-  const firstRowBlocks = [
-    ...medicationBlocks.slice(0, 1),
-    ...weightFigures.map((figure, index) => createFigure(figure, weightX + index * weightWidth, weightWidth)),
-  ];
-  const rows = firstRowBlocks.length > 0 ? [overlayBlocks(firstRowBlocks), ...medicationBlocks.slice(1)] : [];
-  return { header: createSpacer(0), rows };
+function fitsBesideWeights({ value }: Figure): boolean {
+  return measureText(value ?? '', textStyles.figure) <= MEDICATION_WIDTH - FIGURE_GAP;
+}
+
+/** Each medication gets a row. The weight figures share the first one if there is room, and come last otherwise. */
+function arrangeFigures(medications: Figure[], weights: Figure[]): Block[] {
+  const medicationRows = medications.map((medication) => createFigureRow([medication]));
+  const [firstMedication] = medications;
+  if (weights.length === 0) return medicationRows;
+  if (!firstMedication || !fitsBesideWeights(firstMedication))
+    return [...medicationRows, createFigureRow(weights)];
+  const sharedRow = overlayBlocks([
+    createFigure(firstMedication, 0, MEDICATION_WIDTH),
+    createFigureRow(weights, MEDICATION_WIDTH),
+  ]);
+  return [sharedRow, ...medicationRows.slice(1)];
+}
+
+export function createKeyFigures(report: Report, locale: ReportLocale): Section {
+  const { injections, weight, range, today, unit } = report;
+  const label = locale.t(range.endDate < today ? 'pdf.medicationAtEnd' : 'pdf.currentMedication');
+  const medications = (injections?.currentMedications ?? []).map((medication) => ({
+    label,
+    ...describeMedication(medication, locale),
+  }));
+  const rows = arrangeFigures(medications, weight?.latest ? listWeightFigures(weight, unit, locale) : []);
+  return {
+    header: createSpacer(0),
+    rows: rows.map((row, index) => stackBlocks([createSpacer(index === 0 ? 0 : FIGURE_GAP), row])),
+  };
 }

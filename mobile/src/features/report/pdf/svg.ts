@@ -38,39 +38,39 @@ export const textStyles = {
 
 const LINE_HEIGHT_RATIO = 1.3;
 
+function roundLength(length: number): number {
+  return Math.round(length * 100) / 100;
+}
+
 export function drawElement(name: string, attributes: Record<string, string | number>, content = ''): string {
   const attributeTexts = Object.entries(attributes).map(
-    ([key, value]) =>
-      ` ${key}="${typeof value === 'number' ? Math.round(value * 100) / 100 : escape(value)}"`,
+    ([key, value]) => ` ${key}="${typeof value === 'number' ? roundLength(value) : escape(value)}"`,
   );
   return `<${name}${attributeTexts.join('')}>${content}</${name}>`;
 }
+
+// The next three run for every table cell or row, where `drawElement` would be several times slower.
 
 /** `y` is the baseline. This is the only function that turns text into markup. */
 export function drawText(
   text: string,
   x: number,
   y: number,
-  style: TextStyle,
+  { size, color, isBold }: TextStyle,
   anchor?: 'middle' | 'end',
 ): string {
-  const attributes = {
-    x,
-    y,
-    'font-size': style.size,
-    fill: style.color,
-    ...(style.isBold && { 'font-weight': 'bold' }),
-    ...(anchor && { 'text-anchor': anchor }),
-  };
-  return text === '' ? '' : drawElement('text', attributes, escape(text));
+  if (text === '') return '';
+  const position = `x="${roundLength(x)}" y="${roundLength(y)}"${anchor ? ` text-anchor="${anchor}"` : ''}`;
+  const font = `font-size="${size}"${isBold ? ' font-weight="bold"' : ''}`;
+  return `<text ${position} ${font} fill="${color}">${escape(text)}</text>`;
 }
 
 export function drawRule(y: number, color: string, strokeWidth = 0.6, width = CONTENT_WIDTH): string {
-  return drawElement('line', { x2: width, y1: y, y2: y, stroke: color, 'stroke-width': strokeWidth });
+  return `<path d="M0,${roundLength(y)}h${width}" stroke="${color}" stroke-width="${strokeWidth}"/>`;
 }
 
 export function translateSvg(svg: string, x: number, y: number): string {
-  return drawElement('g', { transform: `translate(${x.toFixed(1)} ${y.toFixed(1)})` }, svg);
+  return `<g transform="translate(${roundLength(x)} ${roundLength(y)})">${svg}</g>`;
 }
 
 /** `height` excludes the offset `y`. */
@@ -81,6 +81,11 @@ export function createParagraph(text: string, width: number, style: TextStyle, x
     height: lines.length * lineHeight,
     svg: lines.map((line, index) => drawText(line, x, y + style.size + index * lineHeight, style)).join(''),
   };
+}
+
+/** Draws one line of a paragraph, without wrapping it. */
+export function drawTextLine(text: string, style: TextStyle): string {
+  return drawText(text, 0, style.size, style);
 }
 
 export function createSpacer(height: number): Block {

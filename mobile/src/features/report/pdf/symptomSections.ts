@@ -7,7 +7,7 @@ import { calculateSymptomGrid, countSymptoms } from '@/domain/symptomStatistics'
 import { getDayX } from './chartSection';
 import type { Section } from './pagination';
 import type { ReportLocale } from './reportLocale';
-import { colors, CONTENT_WIDTH, drawElement, drawText, textStyles } from './svg';
+import { colors, CONTENT_WIDTH, drawElement, drawTextLine, textStyles } from './svg';
 import { createEmptySection, createHeading, createTable, EMPTY_CELL, type TableRow } from './table';
 
 const NAME_WIDTH = 137;
@@ -95,7 +95,7 @@ export function createSymptomGridSection(
       rx: 3,
       ...shade,
     });
-    return { svg: background + drawText(t('pdf.ratio', { dayCount, checkInCount }), 0, 9, textStyles.body) };
+    return { svg: background + drawTextLine(t('pdf.ratio', { dayCount, checkInCount }), textStyles.body) };
   }
 
   const dayColumns = grid.checkInCounts.map((_, dayOffset) => ({

@@ -4,6 +4,7 @@ import {
   colors,
   CONTENT_WIDTH,
   createParagraph,
+  createSpacer,
   drawRule,
   drawText,
   overlayBlocks,
@@ -16,6 +17,11 @@ import {
 
 export interface TableColumn {
   title: string;
+  width: number;
+}
+
+interface ColumnBounds {
+  x: number;
   width: number;
 }
 
@@ -42,34 +48,34 @@ export function createEmptySection(title: string, message: string): Section {
 }
 
 function createRow(
-  columns: TableColumn[],
+  columns: ColumnBounds[],
   { cells, note }: TableRow,
   style: TextStyle,
   ruleColor: string,
 ): Block {
-  const columnEnds = cumsum(columns, ({ width }) => width);
   const content = overlayBlocks(
-    columns.map(({ width }, index) => {
+    columns.map(({ x, width }, index) => {
       const cell = cells[index] ?? '';
-      const x = columnEnds[index - 1] ?? 0;
       return typeof cell === 'string'
         ? createParagraph(cell, width - COLUMN_GAP, style, x, CELL_PADDING)
         : { height: 0, svg: translateSvg(cell.svg, x, CELL_PADDING) };
     }),
   );
-  const noteX = columnEnds[0] ?? 0;
+  const noteX = columns[1]?.x ?? 0;
   const noteBlock = note
     ? createParagraph(note, CONTENT_WIDTH - noteX, textStyles.note, noteX, CELL_PADDING + content.height)
-    : { height: 0, svg: '' };
+    : createSpacer(0);
   const height = content.height + noteBlock.height + 2 * CELL_PADDING;
   return { height, svg: content.svg + noteBlock.svg + drawRule(height, ruleColor) };
 }
 
 /** The columns' widths must not add up to more than `CONTENT_WIDTH`. */
 export function createTable(heading: Block, columns: TableColumn[], rows: TableRow[]): Section {
+  const columnEnds = cumsum(columns, ({ width }) => width);
+  const bounds = columns.map(({ width }, index) => ({ x: columnEnds[index - 1] ?? 0, width }));
   const titles = { cells: columns.map(({ title }) => title) };
   return {
-    header: stackBlocks([heading, createRow(columns, titles, textStyles.columnTitle, colors.secondaryText)]),
-    rows: rows.map((row) => createRow(columns, row, textStyles.body, colors.divider)),
+    header: stackBlocks([heading, createRow(bounds, titles, textStyles.columnTitle, colors.secondaryText)]),
+    rows: rows.map((row) => createRow(bounds, row, textStyles.body, colors.divider)),
   };
 }

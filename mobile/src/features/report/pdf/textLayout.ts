@@ -1,3 +1,5 @@
+import { memoize } from '@/domain/memoize';
+
 export interface Font {
   size: number;
   isBold?: boolean;
@@ -14,21 +16,15 @@ const GLYPH_WIDTHS_EM: [RegExp, number][] = [
   [/[!-~ß−–±€„“”]/, 0.66],
   [/[\u00A1-\u1FFF\u3000-\uD7FF]/, 1.05],
 ];
-const EMOJI_WIDTH_EM = 1.4;
+/** The width of an emoji. */
+const MAX_GLYPH_WIDTH_EM = 1.4;
 const BOLD_WIDTH_RATIO = 1.07;
 /** Text with more paragraphs is set as one, so that the longest note fits on a page. */
 const MAX_PARAGRAPH_COUNT = 8;
 
-const widthsByGlyph = new Map<string, number>();
-
-function getGlyphWidthEm(glyph: string): number {
-  let widthEm = widthsByGlyph.get(glyph);
-  if (widthEm === undefined) {
-    widthEm = GLYPH_WIDTHS_EM.find(([pattern]) => pattern.test(glyph))?.[1] ?? EMOJI_WIDTH_EM;
-    widthsByGlyph.set(glyph, widthEm);
-  }
-  return widthEm;
-}
+const getGlyphWidthEm = memoize(
+  (glyph: string) => GLYPH_WIDTHS_EM.find(([pattern]) => pattern.test(glyph))?.[1] ?? MAX_GLYPH_WIDTH_EM,
+);
 
 /** Overestimates slightly, because the phone's print engine chooses the font. */
 export function measureText(text: string, { size, isBold }: Font): number {
@@ -66,4 +62,8 @@ export function wrapText(text: string, maxWidth: number, font: Font): string[] {
       return fillLines(words, ' ', maxWidth, font);
     },
   );
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
 }

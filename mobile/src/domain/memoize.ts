@@ -1,0 +1,12 @@
+/** Caches every result of `compute`, so the number of distinct keys must be small. */
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return (key) => {
+    let value = valuesByKey.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      valuesByKey.set(key, value);
+    }
+    return value;
+  };
+}
