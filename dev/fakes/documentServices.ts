@@ -1,3 +1,4 @@
+import { concatenateBytes } from '@/domain/concatenateBytes';
 import type { Documents } from '@/services/documents/documents';
 
 export interface FakeFile {
@@ -15,16 +16,6 @@ export interface FakeDocuments extends Documents {
 
 export interface FakeDocumentServices {
   documents: FakeDocuments;
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** Keeps files in memory. Without `openShareSheet`, shared files are collected in `sharedFiles`. */
@@ -53,7 +44,7 @@ export function createFakeDocuments(
     appendToFile: (fileName, bytes) => setChunks(fileName, [...getChunks(fileName), bytes]),
     async shareFile(name) {
       if (isSharing) throw new Error('shareFile was called while the share sheet is open');
-      const file = { name, bytes: concatenateChunks(getChunks(name)) };
+      const file = { name, bytes: concatenateBytes(getChunks(name)) };
       isSharing = true;
       await (openShareSheet ? openShareSheet(file) : sharedFiles.push(file));
       isSharing = false;

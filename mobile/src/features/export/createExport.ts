@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import JSZip from 'jszip';
 import { ApiError } from '@/api/apiError';
 import { readDiaryRecords } from '@/db/repositories/diaryRecords';
-import { listPhotos } from '@/db/repositories/photos';
 import { scaleProgress, type ProgressListener } from '@/domain/batches';
 import {
   ENTITY_PATHS,
@@ -10,17 +9,16 @@ import {
   EXPORT_FORMAT_VERSION,
   MANIFEST_PATH,
   RECORD_ENTITIES,
-  type ExportedPhoto,
   type ExportManifest,
 } from '@/domain/exportFormat';
-import type { Photo } from '@/domain/photos';
 import { toLocalDate } from '@/domain/timeZones';
 import { LANGUAGES } from '@/i18n/languages';
 import type { Account } from '@/providers/openAccount';
 import type { Services } from '@/providers/services';
 import { createCsvFiles } from './csvFiles';
-import { createPhotoFileResolver } from './photoFileResolver';
+import { addPhotoEntries, collectPhotos, splitIntoParts } from './exportPhotos';
 import { streamZip } from './streamZip';
+import { addJsonEntry, addTextEntry } from './zipEntries';
 
 export interface ExportOptions {
   account: Pick<Account, 'apis' | 'database' | 'loadPhotoFile' | 'photoFiles' | 'userId'>;
@@ -37,13 +35,6 @@ export interface ExportResult {
   omissions: ExportManifest['omissions'];
 }
 
-/** `localFileName` is null for a photo whose file is neither on this phone nor downloadable. */
-interface PhotoSource {
-  photo: Photo;
-  localFileName: string | null;
-  byteCount: number;
-}
-
 /** JSZip holds all inputs of an archive in memory. */
 const MAX_PART_BYTE_COUNT = 100 * 1024 * 1024;
 const PROGRESS_AFTER = { downloads: 0.2, texts: 0.3 };
@@ -58,61 +49,18 @@ async function tryRequest<Result>(request: Promise<Result>): Promise<Result | nu
   }
 }
 
-async function collectPhotos(
-  { account }: ExportOptions,
+async function addDiaryEntries(
+  zip: JSZip,
+  { account, timeZone }: ExportOptions,
   onProgress: ProgressListener,
-): Promise<PhotoSource[]> {
-  const photoRows = (await listPhotos(account.database)).reverse();
-  const sources: PhotoSource[] = [];
-  const resolveFile = createPhotoFileResolver(account.loadPhotoFile);
-  for (const photo of photoRows) {
-    const localFileName = await resolveFile(photo);
-    const byteCount = localFileName === null ? 0 : await account.photoFiles.getFileSize(localFileName);
-    sources.push({ photo, localFileName, byteCount: byteCount ?? 0 });
-    await onProgress(sources.length / photoRows.length);
-  }
-  return sources;
-}
-
-function splitIntoParts(sources: PhotoSource[], maxPartByteCount: number): PhotoSource[][] {
-  const parts: PhotoSource[][] = [[]];
-  let partByteCount = 0;
-  for (const source of sources) {
-    if (partByteCount > 0 && partByteCount + source.byteCount > maxPartByteCount) {
-      parts.push([]);
-      partByteCount = 0;
-    }
-    parts.at(-1)?.push(source);
-    partByteCount += source.byteCount;
-  }
-  return parts;
-}
-
-function formatJson(value: unknown): string {
-  return JSON.stringify(value, null, 2);
-}
-
-async function addDiaryFiles(zip: JSZip, { account, timeZone, onProgress }: ExportOptions): Promise<void> {
+): Promise<void> {
   const records = await readDiaryRecords(account.database);
-  for (const entity of RECORD_ENTITIES) zip.file(ENTITY_PATHS[entity], formatJson(records[entity]));
-  for (const language of LANGUAGES) {
-    await onProgress?.(PROGRESS_AFTER.texts);
-    for (const [path, text] of Object.entries(createCsvFiles(records, language, timeZone)))
-      zip.file(path, text);
+  for (const entity of RECORD_ENTITIES) addJsonEntry(zip, ENTITY_PATHS[entity], records[entity]);
+  for (const [index, language] of LANGUAGES.entries()) {
+    await onProgress((index + 1) / LANGUAGES.length);
+    const textsByPath = createCsvFiles(records, language, timeZone);
+    for (const [path, text] of Object.entries(textsByPath)) addTextEntry(zip, path, text);
   }
-}
-
-async function addPhotoFiles(zip: JSZip, sources: PhotoSource[], { account }: ExportOptions): Promise<void> {
-  const rows: ExportedPhoto[] = [];
-  for (const { photo, localFileName } of sources) {
-    const { id, updatedAt, takenAt, caption } = photo;
-    const path = `photos/${takenAt.slice(0, 10)}_${id}.jpg`;
-    if (localFileName)
-      zip.file(path, await account.photoFiles.readFile(localFileName), { compression: 'STORE' });
-    const storageMode = photo.isMovingToDevice ? 'device' : photo.storageMode;
-    rows.push({ id, updatedAt, takenAt, caption, storageMode, file: localFileName && path });
-  }
-  zip.file(ENTITY_PATHS.photo, formatJson(rows));
 }
 
 export function listOmissionMessages(
@@ -132,7 +80,7 @@ export async function createExport(options: ExportOptions): Promise<ExportResult
 
   await onProgress?.(0);
   const accountData = await tryRequest(account.apis.accountApi.exportAccount());
-  const sources = await collectPhotos(options, scaleProgress(onProgress, 0, PROGRESS_AFTER.downloads));
+  const sources = await collectPhotos(account, scaleProgress(onProgress, 0, PROGRESS_AFTER.downloads));
   const partSources = splitIntoParts(sources, maxPartByteCount);
   const partCount = partSources.length;
   const omissions = {
@@ -150,19 +98,20 @@ export async function createExport(options: ExportOptions): Promise<ExportResult
     partCount,
   };
 
+  const onTextProgress = scaleProgress(onProgress, PROGRESS_AFTER.downloads, PROGRESS_AFTER.texts);
   const onWriteProgress = scaleProgress(onProgress, PROGRESS_AFTER.texts, 1);
   const date = toLocalDate(manifest.createdAt, timeZone);
   const parts: ExportResult['parts'] = [];
   for (const [index, photoSources] of partSources.entries()) {
     const partNumber = index + 1;
     const zip = new JSZip();
-    zip.file(MANIFEST_PATH, formatJson({ ...manifest, partNumber }));
+    addJsonEntry(zip, MANIFEST_PATH, { ...manifest, partNumber });
     if (partNumber === 1) {
-      zip.file('README.txt', [t('readme'), ...listOmissionMessages(omissions, t)].join('\n\n'));
-      if (accountData) zip.file('account.json', formatJson(accountData));
-      await addDiaryFiles(zip, options);
+      addTextEntry(zip, 'README.txt', [t('readme'), ...listOmissionMessages(omissions, t)].join('\n\n'));
+      if (accountData) addJsonEntry(zip, 'account.json', accountData);
+      await addDiaryEntries(zip, options, onTextProgress);
     }
-    await addPhotoFiles(zip, photoSources, options);
+    await addPhotoEntries(zip, photoSources, account.photoFiles);
 
     const fileName = t(partCount > 1 ? 'partFileName' : 'fileName', { date, partNumber, partCount });
     await documents.createFile(fileName);

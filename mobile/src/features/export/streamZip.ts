@@ -1,42 +1,46 @@
 import type JSZip from 'jszip';
 import type { ProgressListener } from '@/domain/batches';
+import { concatenateBytes } from '@/domain/concatenateBytes';
 
-const PROGRESS_STEP_BYTES = 1024 * 1024;
+/** JSZip emits at most 16 KiB at a time, and every write opens the file again. */
+const MIN_WRITE_BYTE_COUNT = 1024 * 1024;
 
 /**
- * Streams `zip` to `writeChunk`, so the archive is never in memory as a whole, and returns its size in bytes.
+ * Streams `zip` to `writeBytes`, so the archive is never in memory as a whole, and returns its size in bytes.
  * A rejection of either callback stops the stream.
  */
 export function streamZip(
   zip: JSZip,
-  writeChunk: (chunk: Uint8Array) => Promise<void>,
+  writeBytes: (bytes: Uint8Array) => Promise<void>,
   onProgress: ProgressListener,
 ): Promise<number> {
-  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' });
+  // Photos are compressed already. Deflating the texts would block the JavaScript thread to save a few MB.
+  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
+  const bufferedChunks: Uint8Array[] = [];
   let byteCount = 0;
-  let reportedByteCount = 0;
+  let flushedByteCount = 0;
+  let lastFlush = Promise.resolve();
 
-  async function handleChunk(chunk: Uint8Array, percent: number): Promise<void> {
-    await writeChunk(chunk);
-    byteCount += chunk.length;
-    if (byteCount - reportedByteCount >= PROGRESS_STEP_BYTES) {
-      reportedByteCount = byteCount;
-      await onProgress(percent / 100);
-    }
+  // A paused stream still emits the rest of its current entry, so writes are chained to keep their order.
+  function flushChunks(percent: number): Promise<void> {
+    const bytes = concatenateBytes(bufferedChunks.splice(0));
+    flushedByteCount = byteCount;
+    lastFlush = lastFlush.then(() => writeBytes(bytes)).then(() => onProgress(percent / 100));
+    return lastFlush;
   }
 
   return new Promise((resolve, reject) => {
-    // A paused stream can still emit a few chunks, so writes are chained to keep their order.
-    let lastWrite = Promise.resolve();
     stream
       .on('data', (chunk, { percent }) => {
+        bufferedChunks.push(chunk);
+        byteCount += chunk.length;
+        if (byteCount - flushedByteCount < MIN_WRITE_BYTE_COUNT) return;
         stream.pause();
-        const write = lastWrite.then(() => handleChunk(chunk, percent));
-        lastWrite = write;
-        write.then(() => write === lastWrite && stream.resume(), reject);
+        const flush = flushChunks(percent);
+        flush.then(() => flush === lastFlush && stream.resume(), reject);
       })
       .on('error', reject)
-      .on('end', () => resolve(lastWrite.then(() => byteCount)))
+      .on('end', () => void flushChunks(100).then(() => resolve(byteCount), reject))
       .resume();
   });
 }
