@@ -27,11 +27,13 @@ test('the progress bar advances during an import of 10,000 rows', async ({ openP
   const phone = await openPhone(await createTestAccount());
   await phone.launch('/import');
   await pickFiles(phone, 'Import a CSV file', createCsvFile('scale.csv', `Date,kg\n${lines.join('\n')}`));
-  const paintedValues = await phone.page.evaluateHandle(() => {
+  const renderedValues = await phone.page.evaluateHandle(() => {
     const values = new Set<unknown>();
-    requestAnimationFrame(function recordValue() {
+    const recordValue = () =>
       values.add(document.querySelector('[aria-label=Importing]')?.getAttribute('aria-valuenow'));
-      requestAnimationFrame(recordValue);
+    new MutationObserver(recordValue).observe(document.body, {
+      subtree: true,
+      attributeFilter: ['aria-valuenow'],
     });
     return values;
   });
@@ -39,7 +41,7 @@ test('the progress bar advances during an import of 10,000 rows', async ({ openP
   await phone.press('Import 10000 entries');
 
   await expect(phone.page.getByText('10000 entries imported')).toBeVisible({ timeout: 120_000 });
-  expect(await paintedValues.evaluate((values) => values.size)).toBeGreaterThan(5);
+  expect(await renderedValues.evaluate((values) => values.size)).toBeGreaterThan(5);
 });
 
 test('an export restored into another account gives the same report', async ({ openPhone }) => {

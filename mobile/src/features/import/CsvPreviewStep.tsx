@@ -2,13 +2,8 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportedIds } from '@/db/repositories/csvImport';
-import { AppText } from '@/design/components/AppText';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
-import { Card } from '@/design/components/Card';
-import { Chip } from '@/design/components/Chip';
-import { Footnote } from '@/design/components/Footnote';
-import { Row } from '@/design/components/Layout';
 import { ListCard } from '@/design/components/ListCard';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { Section } from '@/design/components/Section';
@@ -22,14 +17,12 @@ import { useProgress } from '@/features/export/useProgress';
 import { useWriteErrorToast } from '@/features/forms/useWriteErrorToast';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useSaveImport, useUndoImport } from '@/queries/csvImport';
-import { useMedications } from '@/queries/medications';
 import { CsvOmissions } from './CsvOmissions';
 import { CsvSummaryCard } from './CsvSummaryCard';
-import { ResultStep } from './ImportSteps';
+import { ResultStep, type StepProps } from './ImportSteps';
+import { MedicationQuestion } from './MedicationQuestion';
 
-interface Props {
-  title: string;
-  onBack: () => void;
+interface Props extends StepProps {
   fileName: string;
   content: CsvContent;
   plan: ImportPlan;
@@ -38,29 +31,6 @@ interface Props {
 }
 
 const MAX_LISTED_MEDICATION_COUNT = 20;
-
-function MedicationQuestion({ options, onAnswer }: Pick<Props, 'options' | 'onAnswer'>): ReactNode {
-  const { t } = useTranslation('import');
-  const names = new Set(useMedications().data?.map(({ name }) => name));
-  return (
-    <Card>
-      <AppText variant="bodyStrong">{t('questions.medicationTitle')}</AppText>
-      <Row role="radiogroup" aria-label={t('questions.medicationTitle')} gap="sm" wrap>
-        {[...names, undefined].map((name) => (
-          <Chip
-            key={name ?? ''}
-            role="radio"
-            accent="injection"
-            label={name ?? t('questions.noMedication')}
-            selected={options.medicationName === name}
-            onPress={() => onAnswer({ medicationName: name })}
-          />
-        ))}
-      </Row>
-      <Footnote text={t('questions.medicationMessage')} />
-    </Card>
-  );
-}
 
 export function CsvPreviewStep({
   fileName,

@@ -8,10 +8,9 @@ import { ScrollScreen } from '@/design/components/ScrollScreen';
 import type { CsvOptions, DateAmbiguity } from '@/domain/import/csvTypes';
 import { WEIGHT_UNITS } from '@/domain/units';
 import { useLocale } from '@/providers/LocaleProvider';
+import type { StepProps } from './ImportSteps';
 
-interface Props {
-  title: string;
-  onBack: () => void;
+interface Props extends StepProps {
   /** Null when only the unit is missing. */
   dateAmbiguity: DateAmbiguity | null;
   onAnswer: (answers: CsvOptions) => void;

@@ -10,7 +10,7 @@ import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useAnnouncement } from '@/design/useAnnouncement';
 import { useGoBack } from '@/features/navigation/useGoBack';
 
-interface StepProps {
+export interface StepProps {
   title: string;
   onBack: () => void;
 }

@@ -95,7 +95,7 @@ export const importCatalog: Catalog['import'] = {
       photo: 'Fotos',
     },
     mergeHint:
-      'Der Export wird mit deinem Tagebuch zusammengeführt. Was du seitdem geändert oder gelöscht hast, bleibt so. Fotos, die nur auf dem Gerät lagen, bleiben auf diesem Handy.',
+      'Der Export wird mit deinem Tagebuch zusammengeführt. Einträge, die du seitdem geändert oder gelöscht hast, bleiben so. Fotos, die nur auf dem Gerät lagen, bleiben auf diesem Handy.',
     missingParts_one:
       'Teil {{partNumbers}} von {{partCount}} fehlt. Du kannst den Rest jetzt wiederherstellen und diesen Teil später.',
     missingParts_other:

@@ -90,7 +90,7 @@ export const importCatalog = {
       photo: 'Photos',
     },
     mergeHint:
-      'The export is merged into your diary. Whatever you changed or deleted since then stays that way. Device-only photos stay on this phone.',
+      'The export is merged into your diary. Entries that you changed or deleted since then stay that way. Device-only photos stay on this phone.',
     missingParts_one:
       'Part {{partNumbers}} of {{partCount}} is missing. You can restore the rest now and that part later.',
     missingParts_other:
