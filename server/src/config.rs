@@ -15,7 +15,7 @@ const DEFAULT_CLIENT_REQUEST_LIMIT: i32 = 100;
 pub struct Config {
     pub key_ring: KeyRing,
     pub token_keys: TokenKeys,
-    /// Peers whose `X-Forwarded-For` header is believed.
+    /// Peers whose `X-Forwarded-For` header is trusted.
     pub trusted_proxies: Vec<IpNet>,
     /// Credential requests and invite code attempts that one client address may make in 10 minutes.
     pub client_request_limit: i32,

@@ -4,7 +4,7 @@ use std::sync::Arc;
 
 use anyhow::Context;
 use clap::{Parser, Subcommand};
-use etappe_server::accounts::{create_webauthn, erase_account, find_user_id};
+use etappe_server::accounts::{create_webauthn, delete_user, find_user_id};
 use etappe_server::config::{Config, read_variable};
 use etappe_server::encryption::rotate_master_key;
 use etappe_server::mail::SmtpMailer;
@@ -64,7 +64,7 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
             let state = create_state().await?;
             match find_user_id(&state, &account).await? {
                 Some(user_id) => {
-                    erase_account(&state, user_id).await?;
+                    delete_user(&state, user_id).await?;
                     println!("Deleted account {user_id}.");
                 }
                 None => anyhow::bail!("no account has the ID or address {account:?}"),

@@ -17,11 +17,12 @@ const OBJECT_DELETION_TIMEOUT: Duration = Duration::from_secs(5);
 /// Deletes the account with all its rows, its data key and its photos, and dissolves a group that it owns.
 #[utoipa::path(delete, path = "/account", operation_id = "deleteAccount", responses((status = 204)))]
 pub async fn delete_account(State(state): State<AppState>, user: CurrentUser) -> ApiResult<StatusCode> {
-    erase_account(&state, user.id).await?;
+    delete_user(&state, user.id).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
-pub async fn erase_account(state: &AppState, user_id: Uuid) -> ApiResult<()> {
+/// The deletion that both the route and the operator's subcommand perform.
+pub async fn delete_user(state: &AppState, user_id: Uuid) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     lock_user(&mut transaction, user_id).await?;
     groups::end_membership(state, &mut transaction, user_id).await?;

@@ -7,11 +7,16 @@ mod account;
 mod app_identity;
 mod authentication;
 mod ceremony;
-mod credentials;
+mod consent;
+mod credential_change;
 mod deletion;
+mod email_change;
+mod export;
 mod passkeys;
 mod password;
+mod password_change;
 mod password_reset;
+mod reauthentication;
 mod refresh_token;
 mod sessions;
 mod sign_in;
@@ -26,7 +31,7 @@ pub(crate) use self::access_token::AccessClaims;
 pub use self::access_token::TokenKeys;
 pub use self::app_identity::{AppIdentity, CertificateFingerprint, create_webauthn};
 pub(crate) use self::authentication::{ConsentingUser, CurrentUser, authenticate};
-pub use self::deletion::{erase_account, find_user_id};
+pub use self::deletion::{delete_user, find_user_id};
 pub(crate) use self::password::PasswordHasher;
 pub(crate) use self::users::lock_user;
 use crate::state::AppState;
@@ -46,11 +51,11 @@ pub(crate) fn create_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(sessions::list_auth_sessions))
         .routes(routes!(sessions::revoke_auth_session))
         .routes(routes!(account::get_account, deletion::delete_account))
-        .routes(routes!(account::record_consent))
-        .routes(routes!(account::export_account))
-        .routes(routes!(credentials::change_password))
-        .routes(routes!(credentials::start_email_change))
-        .routes(routes!(credentials::confirm_email_change))
+        .routes(routes!(consent::record_consent))
+        .routes(routes!(export::export_account))
+        .routes(routes!(password_change::change_password))
+        .routes(routes!(email_change::start_email_change))
+        .routes(routes!(email_change::confirm_email_change))
         .routes(routes!(passkeys::list_passkeys, passkeys::add_passkey))
         .routes(routes!(passkeys::start_passkey_registration))
         .routes(routes!(passkeys::remove_passkey))

@@ -10,7 +10,8 @@ use webauthn_rs::prelude::Passkey;
 
 use super::CurrentUser;
 use super::ceremony::{PasskeyAttestation, PasskeyCeremony, finish_registration, start_registration};
-use super::credentials::{Reauthentication, complete_credential_change};
+use super::credential_change::complete_credential_change;
+use super::reauthentication::Reauthentication;
 use super::sessions::check_device_name;
 use super::users::{User, load_user, lock_user};
 use crate::error::{ApiResult, ConstraintResultExt, ProblemCode};

@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::credentials::complete_credential_change;
+use super::credential_change::complete_credential_change;
 use super::password::Password;
 use super::sessions::{SignInResult, check_device_name, create_session};
 use super::users::{find_user_id_by_email, load_user, update_password_hash};
@@ -53,8 +53,8 @@ pub async fn start_password_reset(
 ) -> ApiResult<Json<Verification>> {
     let email: EmailAddress = request.email.parse()?;
     let reset = PendingPasswordReset { user_id: find_user_id_by_email(&state, &email).await? };
-    let refusal = reset.user_id.is_none().then_some(Template::AccountMissing);
-    Ok(Json(start_verification(&state, &reset, &email, request.language, refusal).await?))
+    let fallback = reset.user_id.is_none().then_some(Template::AccountMissing);
+    Ok(Json(start_verification(&state, &reset, &email, request.language, fallback).await?))
 }
 
 /// Sets the new password, signs every phone out and signs this one in.

@@ -76,9 +76,9 @@ pub async fn start_sign_up(
         None => None,
     };
 
-    let refusal = find_user_id_by_email(&state, &email).await?.map(|_| Template::AccountExists);
+    let fallback = find_user_id_by_email(&state, &email).await?.map(|_| Template::AccountExists);
     let sign_up = PendingSignUp { new_user_id: Uuid::new_v4(), email, password_hash, language, device_name };
-    Ok(Json(start_verification(&state, &sign_up, &sign_up.email, language, refusal).await?))
+    Ok(Json(start_verification(&state, &sign_up, &sign_up.email, language, fallback).await?))
 }
 
 /// Checks the code without using it up, and returns the options for creating the account's first passkey.

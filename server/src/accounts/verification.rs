@@ -38,20 +38,20 @@ pub struct CodeSubmission {
 
 /// Mails a code for `action` to `recipient`.
 ///
-/// If the action is impossible for this address, pass the `refusal` to mail in place of the code. The
-/// verification is stored all the same, so only the owner of the inbox can tell the two cases apart.
+/// If the action is impossible for this address, pass a `fallback` template to mail instead of the code. The
+/// verification is stored in both cases, so only the owner of the inbox can distinguish them.
 pub async fn start_verification<A: PendingAction>(
     state: &AppState,
     action: &A,
     recipient: &EmailAddress,
     language: Language,
-    refusal: Option<Template<'static>>,
+    fallback: Option<Template<'static>>,
 ) -> ApiResult<Verification> {
     HOURLY_CODE_MAILS.consume(state, recipient).await?;
     DAILY_CODE_MAILS.consume(state, recipient).await?;
     let verification_id = Uuid::new_v4();
     let code = format!("{:06}", rand::random_range(0..1_000_000));
-    let template = refusal.unwrap_or(Template::Code { code: &code, lifetime_minutes: CODE_LIFETIME_MINUTES });
+    let template = fallback.unwrap_or(Template::Code { code: &code, lifetime_minutes: CODE_LIFETIME_MINUTES });
 
     let mut transaction = state.pool.begin().await?;
     sqlx::query!(

@@ -73,10 +73,10 @@ impl Membership {
     }
 
     pub fn role(&self) -> GroupRole {
-        self.get_role_of(self.user_id)
+        self.get_member_role(self.user_id)
     }
 
-    pub fn get_role_of(&self, member_id: Uuid) -> GroupRole {
+    pub fn get_member_role(&self, member_id: Uuid) -> GroupRole {
         if member_id == self.owner_id { GroupRole::Owner } else { GroupRole::Member }
     }
 

@@ -1,12 +1,15 @@
 //! Private motivation groups. A user is in at most one, so the routes name no group ID.
 
+mod blocks;
 mod export;
 mod invite_code;
 mod lifecycle;
 mod members;
 mod membership;
-mod moderation;
 mod posts;
+mod read_marker;
+mod reports;
+mod sharing;
 mod view;
 
 use utoipa_axum::router::OpenApiRouter;
@@ -27,10 +30,10 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(members::join_group))
         .routes(routes!(members::leave_group))
         .routes(routes!(members::remove_member))
-        .routes(routes!(members::set_sharing))
+        .routes(routes!(sharing::set_sharing))
         .routes(routes!(posts::list_posts, posts::create_post))
         .routes(routes!(posts::delete_post))
-        .routes(routes!(posts::mark_posts_read))
-        .routes(routes!(moderation::block_member, moderation::unblock_member))
-        .routes(routes!(moderation::report_post))
+        .routes(routes!(read_marker::mark_posts_read))
+        .routes(routes!(blocks::block_member, blocks::unblock_member))
+        .routes(routes!(reports::report_post))
 }

@@ -24,6 +24,7 @@ const PAGE_SIZE: usize = 50;
 const MAX_MESSAGE_LENGTH: usize = 280;
 /// The changes that are possible between 20 kg and 400 kg.
 const PERCENT_RANGE: RangeInclusive<f64> = -95.0..=1900.0;
+const MAX_PERCENT_DECIMALS: i32 = 1;
 
 /// A milestone is a number, so that each reader sees it in their own language.
 #[derive(Deserialize, Serialize, ToSchema)]
@@ -68,12 +69,6 @@ pub struct PostsQuery {
 pub struct PostPage {
     posts: Vec<GroupPost>,
     has_more: bool,
-}
-
-#[derive(Deserialize, ToSchema)]
-pub struct ReadMarker {
-    /// The `sequence` of the newest post that the user has seen.
-    sequence: i32,
 }
 
 pub struct PostRow {
@@ -192,31 +187,12 @@ pub async fn delete_post(
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Marks the posts up to a sequence number as read. The marker never moves back.
-#[utoipa::path(put, path = "/group/read-marker", operation_id = "markPostsRead", responses((status = 204)))]
-pub async fn mark_posts_read(
-    State(state): State<AppState>,
-    user: CurrentUser,
-    Json(marker): Json<ReadMarker>,
-) -> ApiResult<StatusCode> {
-    sqlx::query!(
-        "UPDATE group_members SET last_read_sequence = greatest(last_read_sequence, least($2, last_post_sequence))
-         FROM groups WHERE groups.id = group_id AND user_id = $1 RETURNING user_id",
-        user.id,
-        marker.sequence,
-    )
-    .fetch_optional(&state.pool)
-    .await?
-    .ok_or(ProblemCode::NotInGroup)?;
-    Ok(StatusCode::NO_CONTENT)
-}
-
 fn check_content(content: &PostContent) -> FieldResult {
     match content {
         PostContent::Message { text } => check_required_text("text", text, MAX_MESSAGE_LENGTH),
         PostContent::Milestone { change_percent } => {
             check_range("changePercent", *change_percent, PERCENT_RANGE)?;
-            check_decimal_count("changePercent", *change_percent, 1)
+            check_decimal_count("changePercent", *change_percent, MAX_PERCENT_DECIMALS)
         }
     }
 }

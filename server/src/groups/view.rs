@@ -159,7 +159,7 @@ async fn load_members(
             Ok(GroupMember {
                 user_id: row.id,
                 display_name: display_name.transpose()?,
-                role: viewer.get_role_of(row.id),
+                role: viewer.get_member_role(row.id),
                 is_blocked: row.is_blocked,
                 joined_at: Timestamp(row.joined_at),
             })

@@ -70,13 +70,13 @@ impl Template<'_> {
                     CredentialChange::PasskeyAdded => "A passkey was added to your account.",
                     CredentialChange::PasskeyRemoved => "A passkey was removed from your account.",
                 };
-                let advice = match change {
+                let instruction = match change {
                     CredentialChange::EmailChanged => "reply to this e-mail right away",
                     _ => "reset your password in the app, then check your passkeys in Settings",
                 };
                 (
                     "Your Etappe sign-in details changed",
-                    format!("{summary} All other phones were signed out.\n\nIf this wasn’t you, {advice}."),
+                    format!("{summary} All other phones were signed out.\n\nIf this wasn’t you, {instruction}."),
                 )
             }
         };
@@ -114,13 +114,15 @@ impl Template<'_> {
                     CredentialChange::PasskeyAdded => "deinem Konto wurde ein Passkey hinzugefügt.",
                     CredentialChange::PasskeyRemoved => "aus deinem Konto wurde ein Passkey entfernt.",
                 };
-                let advice = match change {
+                let instruction = match change {
                     CredentialChange::EmailChanged => "antworte bitte gleich auf diese E-Mail",
                     _ => "setze in der App dein Passwort zurück und prüfe dann in den Einstellungen deine Passkeys",
                 };
                 (
                     "Deine Anmeldedaten für Etappe wurden geändert",
-                    format!("{summary} Alle anderen Handys wurden abgemeldet.\n\nWenn du das nicht warst, {advice}."),
+                    format!(
+                        "{summary} Alle anderen Handys wurden abgemeldet.\n\nWenn du das nicht warst, {instruction}."
+                    ),
                 )
             }
         };

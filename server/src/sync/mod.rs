@@ -16,7 +16,7 @@ use uuid::Uuid;
 pub(crate) use self::storage::{decrypt_display_name, set_remote_key};
 use crate::state::AppState;
 
-/// Fits a full batch of the largest valid records, even if every character is escaped.
+/// Fits a full batch of the largest valid records, even if every character takes a six-byte escape.
 const MAX_PUSH_BYTES: usize = 8 * 1024 * 1024;
 
 pub(crate) fn create_routes() -> OpenApiRouter<AppState> {
