@@ -77,8 +77,8 @@ async fn list_names_phones_and_marks_current_one() {
 
     let sessions = phone.get("/account/sessions").await.into_json();
 
-    assert_eq!(pluck_values(&sessions, "/deviceName"), ["Test phone", "Test phone"]);
-    assert_eq!(pluck_values(&sessions, "/isCurrent"), [false, true]);
+    assert_eq!(collect_values(&sessions, "/deviceName"), ["Test phone", "Test phone"]);
+    assert_eq!(collect_values(&sessions, "/isCurrent"), [false, true]);
 }
 
 #[tokio::test]

@@ -30,7 +30,7 @@ async fn killed_process_loses_no_acknowledged_change() {
         process.child.kill().await.unwrap();
     });
 
-    let stored_ids = pluck_values(&phone.pull_records().await, "/id");
+    let stored_ids = collect_values(&phone.pull_records().await, "/id");
     assert_eq!(acknowledged_ids.take().iter().find(|id| !stored_ids.contains(id)), None);
 }
 

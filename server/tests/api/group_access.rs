@@ -2,7 +2,6 @@
 
 use std::collections::BTreeSet;
 
-use crate::openapi::list_operations;
 use crate::support::*;
 
 #[derive(Clone, Copy)]

@@ -14,7 +14,7 @@ async fn feed_is_paged_newest_first() {
 
     assert_eq!(first_page["hasMore"], true);
     assert_eq!(second_page["hasMore"], false);
-    assert_eq!(pluck_values(&second_page["posts"], "/content/text"), ["1", "0"]);
+    assert_eq!(collect_values(&second_page["posts"], "/content/text"), ["1", "0"]);
 }
 
 #[tokio::test]
@@ -71,7 +71,7 @@ async fn disabling_sharing_deletes_only_own_milestones() {
     group.member.set_sharing(false).await;
 
     let posts = &group.owner.get("/group/posts").await.into_json()["posts"];
-    assert_eq!(pluck_values(posts, "/content/kind"), ["message", "milestone"]);
+    assert_eq!(collect_values(posts, "/content/kind"), ["message", "milestone"]);
     assert_eq!(posts[1]["authorId"], json!(group.owner.user_id));
 }
 
@@ -98,44 +98,6 @@ async fn unread_count_covers_posts_of_others_after_read_marker() {
     group.member.put("/group/read-marker", json!({ "sequence": read_post["sequence"] })).await.assert_success();
 
     assert_eq!(group.member.get_group().await["unreadCount"], 1);
-}
-
-#[tokio::test]
-async fn block_hides_posts_from_blocker_only() {
-    let app = TestApp::start().await;
-    let group = app.create_group().await;
-    let third_member = app.add_member(&group).await;
-    group.owner.post_message("Hallo").await;
-
-    group.member.block_member(&group.owner).await;
-
-    assert!(group.member.list_post_texts().await.is_empty());
-    assert_eq!(group.member.get_group().await["unreadCount"], 0);
-    assert_eq!(third_member.list_post_texts().await, ["Hallo"]);
-}
-
-#[tokio::test]
-async fn unblock_shows_posts_again() {
-    let app = TestApp::start().await;
-    let group = app.create_group().await;
-    group.owner.post_message("Hallo").await;
-    group.member.block_member(&group.owner).await;
-
-    group.member.delete(&format!("/group/blocks/{}", group.owner.user_id)).await.assert_success();
-
-    assert_eq!(group.member.list_post_texts().await, ["Hallo"]);
-}
-
-#[tokio::test]
-async fn report_mails_post_and_author_id_to_operator() {
-    let app = TestApp::start().await;
-    let group = app.create_group().await;
-
-    group.member.report_post(&group.owner.post_message("offensive text").await).await;
-
-    let text = app.take_mail(OPERATOR_EMAIL).await.text;
-    assert!(text.contains("offensive text"));
-    assert!(text.contains(&format!("Author: {}", group.owner.user_id)));
 }
 
 #[tokio::test]

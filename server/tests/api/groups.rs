@@ -11,8 +11,8 @@ async fn member_list_shows_current_display_names_and_roles() {
 
     let members = &group.member.get_group().await["members"];
 
-    assert_eq!(pluck_values(members, "/displayName"), [json!("Anni"), Value::Null]);
-    assert_eq!(pluck_values(members, "/role"), ["owner", "member"]);
+    assert_eq!(collect_values(members, "/displayName"), [json!("Anni"), Value::Null]);
+    assert_eq!(collect_values(members, "/role"), ["owner", "member"]);
 }
 
 #[tokio::test]

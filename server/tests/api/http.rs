@@ -74,3 +74,18 @@ async fn refusal_reaches_client_that_sends_large_body_before_reading() {
 
     assert_eq!(stream.lines().next_line().await.unwrap().unwrap(), "HTTP/1.1 401 Unauthorized");
 }
+
+#[tokio::test]
+async fn json_routes_refuse_malformed_body() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let bodies = [String::new(), "{}".to_owned(), "<html>".to_owned(), r#"{"a":"#.repeat(5000)];
+
+    for operation in list_operations().iter().filter(|operation| operation.has_json_body) {
+        for body in &bodies {
+            println!("{} {} {body:.10}", operation.method, operation.path);
+            let request = operation.build_request(&phone).header("content-type", "application/json").body(body.clone());
+            send_request(request).await.assert_problem(StatusCode::BAD_REQUEST, "invalid_request");
+        }
+    }
+}

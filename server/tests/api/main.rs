@@ -1,26 +1,34 @@
 //! The server over HTTP, against a real PostgreSQL with one database per test.
 
 mod account_deletion;
+mod app_identity;
 mod auth_sessions;
+mod authentication;
+mod client_rate_limit;
+mod command_line;
+mod consent;
 mod credentials;
 mod events;
 mod faults;
 mod group_access;
+mod group_moderation;
 mod group_posts;
 mod groups;
 mod http;
 mod jobs;
 mod object_store;
 mod openapi;
-mod operations;
 mod passkeys;
 mod password_reset;
-mod photos;
+mod photo_deletion;
+mod photo_transfer;
 mod privacy;
 mod services;
 mod sign_in;
 mod sign_up;
 mod smtp;
 mod support;
+mod sync_batches;
+mod sync_conflicts;
 mod sync_pull;
-mod sync_push;
+mod sync_validation;

@@ -96,7 +96,7 @@ async fn added_passkey_is_listed() {
 
     phone.add_passkey("Pixel").await;
 
-    assert_eq!(pluck_values(&phone.get("/account/passkeys").await.into_json(), "/deviceName"), ["Pixel"]);
+    assert_eq!(collect_values(&phone.get("/account/passkeys").await.into_json(), "/deviceName"), ["Pixel"]);
 }
 
 #[tokio::test]
@@ -133,23 +133,4 @@ async fn passkey_of_other_user_does_not_reauthenticate() {
     let response = remove_first_passkey(&phone, other_authenticator.create_reauthentication(&phone).await).await;
 
     response.assert_problem(StatusCode::FORBIDDEN, "reauthentication_failed");
-}
-
-#[tokio::test]
-async fn apple_association_names_app() {
-    let app = TestApp::start().await;
-
-    let association = app.anonymous.get("/.well-known/apple-app-site-association").await.into_json();
-
-    assert_eq!(association, json!({ "webcredentials": { "apps": ["TEAMID0000.example.etappe"] } }));
-}
-
-#[tokio::test]
-async fn android_asset_links_name_package_and_certificate() {
-    let app = TestApp::start().await;
-
-    let links = app.anonymous.get("/.well-known/assetlinks.json").await.into_json();
-
-    assert_eq!(links[0]["target"]["package_name"], "example.etappe");
-    assert_eq!(links[0]["target"]["sha256_cert_fingerprints"], json!([create_android_fingerprint()]));
 }

@@ -2,8 +2,8 @@ use crate::support::*;
 
 const MARKER: &str = "marker-";
 
-/// Enters `MARKER` in every text field and a file, and returns it with the account's other secrets.
-async fn enter_markers(app: &TestApp) -> Vec<String> {
+/// Submits `MARKER` in every text field and a file, and returns it with the account's other secrets.
+async fn submit_markers(app: &TestApp) -> Vec<String> {
     let email = "marker-address@example.com";
     let request = merge_objects(&create_credentials(email, Some(PASSWORD)), json!({ "deviceName": "marker-device" }));
     let submission = app.take_code_submission(app.anonymous.post("/auth/sign-up", request).await, email).await;
@@ -36,7 +36,7 @@ async fn enter_markers(app: &TestApp) -> Vec<String> {
 async fn database_holds_no_plaintext() {
     let app = TestApp::start().await;
 
-    for secret in enter_markers(&app).await {
+    for secret in submit_markers(&app).await {
         assert_eq!(app.find_tables_containing(&secret).await, [""; 0], "{secret}");
     }
 }
@@ -45,7 +45,7 @@ async fn database_holds_no_plaintext() {
 async fn logs_hold_no_plaintext() {
     let app = TestApp::start().await;
 
-    for secret in enter_markers(&app).await {
+    for secret in submit_markers(&app).await {
         assert_eq!(read_logs().lines().find(|line| line.contains(&secret)), None);
     }
 }

@@ -64,8 +64,8 @@ async fn page_boundary_may_divide_a_push() {
 
     assert_eq!([&first_page, &second_page].map(count_records), [1000, 200]);
     let pages = json!([first_page, second_page]);
-    assert_eq!(pluck_values(&pages, "/hasMore"), [true, false]);
-    assert_eq!(pluck_values(&pages, "/remainingCount"), [200, 0]);
+    assert_eq!(collect_values(&pages, "/hasMore"), [true, false]);
+    assert_eq!(collect_values(&pages, "/remainingCount"), [200, 0]);
 }
 
 #[tokio::test]

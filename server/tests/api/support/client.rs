@@ -77,26 +77,6 @@ impl Client {
     pub async fn delete(&self, path: &str) -> Response {
         send_request(self.build_request(Method::DELETE, path)).await
     }
-
-    pub async fn start_sign_up(&self, email: &str, password: Option<&str>) -> Response {
-        self.post("/auth/sign-up", create_credentials(email, password)).await
-    }
-
-    pub async fn sign_in(&self, email: &str, password: &str) -> Response {
-        self.post("/auth/sign-in", create_credentials(email, Some(password))).await
-    }
-
-    pub async fn start_password_reset(&self, email: &str) -> Response {
-        self.post("/auth/password-reset", json!({ "email": email, "language": "en" })).await
-    }
-
-    pub async fn refresh_tokens(&self, refresh_token: &str) -> Response {
-        self.post("/auth/refresh", json!({ "refreshToken": refresh_token })).await
-    }
-
-    pub async fn record_consent(&self) {
-        self.put("/account/consent", json!({ "version": "2027-01" })).await.assert_success();
-    }
 }
 
 impl Phone {
@@ -152,12 +132,4 @@ pub async fn send_request(request: RequestBuilder) -> Response {
     let response = request.send().await.unwrap();
     let (status, headers) = (response.status(), response.headers().clone());
     Response { status, headers, bytes: response.bytes().await.unwrap().into() }
-}
-
-pub fn create_credentials(email: &str, password: Option<&str>) -> Value {
-    json!({ "email": email, "password": password, "language": "en", "deviceName": "Test phone" })
-}
-
-pub fn create_reauthentication(password: &str) -> Value {
-    json!({ "method": "password", "password": password })
 }

@@ -60,7 +60,7 @@ impl Client {
     }
 
     pub async fn list_post_texts(&self) -> Vec<Value> {
-        pluck_values(&self.get("/group/posts").await.into_json()["posts"], "/content/text")
+        collect_values(&self.get("/group/posts").await.into_json()["posts"], "/content/text")
     }
 }
 

@@ -1,3 +1,4 @@
+mod accounts;
 mod app;
 mod authenticator;
 mod client;
@@ -5,9 +6,12 @@ mod database;
 mod fakes;
 mod group;
 mod logs;
+mod operations;
+mod photos;
 mod process;
 mod records;
 mod socket;
+mod tables;
 
 use std::time::Duration;
 
@@ -15,6 +19,7 @@ pub use reqwest::{Method, StatusCode};
 pub use serde_json::{Value, json};
 pub use uuid::Uuid;
 
+pub use self::accounts::*;
 pub use self::app::*;
 pub use self::authenticator::*;
 pub use self::client::*;
@@ -22,6 +27,8 @@ pub use self::database::*;
 pub use self::fakes::*;
 pub use self::group::*;
 pub use self::logs::*;
+pub use self::operations::*;
+pub use self::photos::*;
 pub use self::process::*;
 pub use self::records::*;
 pub use self::socket::*;
@@ -51,7 +58,7 @@ pub fn get_string(value: &Value) -> String {
 }
 
 /// Returns the value at `pointer` of each element of `array`.
-pub fn pluck_values(array: &Value, pointer: &str) -> Vec<Value> {
+pub fn collect_values(array: &Value, pointer: &str) -> Vec<Value> {
     array.as_array().unwrap().iter().map(|element| element.pointer(pointer).cloned().unwrap_or_default()).collect()
 }
 

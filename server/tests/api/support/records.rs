@@ -1,18 +1,15 @@
-//! Sync records and photo uploads.
-
 use std::sync::LazyLock;
 
 use super::*;
 
-pub const EARLIER: &str = "2026-06-01T08:00:00.000Z";
-pub const LATER: &str = "2026-06-01T09:00:00.000Z";
-pub const JPEG: &[u8] = b"\xFF\xD8\xFF\xE0 JFIF marker-pixels \xFF\xD9";
+pub const EARLIER_TIME: &str = "2026-06-01T08:00:00.000Z";
+pub const LATER_TIME: &str = "2026-06-01T09:00:00.000Z";
 
 pub static VALIDATION_CASES: LazyLock<Value> =
     LazyLock::new(|| serde_json::from_str(include_str!("../../validation-cases.json")).unwrap());
 
 impl Phone {
-    /// Returns a valid record dated `EARLIER`, with `overrides` applied to its data.
+    /// Returns a valid record dated `EARLIER_TIME`, with `overrides` applied to its data.
     pub fn create_record(&self, entity: &str, overrides: Value) -> Value {
         let data = merge_objects(&VALIDATION_CASES["validData"][entity], overrides);
         let id = match entity {
@@ -21,7 +18,7 @@ impl Phone {
             _ => Uuid::new_v4(),
         };
         json!({
-            "id": id, "entity": entity, "updatedAt": EARLIER, "deletedAt": null, "deletionReason": null, "data": data,
+            "id": id, "entity": entity, "updatedAt": EARLIER_TIME, "deletedAt": null, "deletionReason": null, "data": data,
         })
     }
 
@@ -47,20 +44,6 @@ impl Phone {
     pub async fn push_weight(&self) -> Value {
         self.push_record("weight_entry", json!({})).await
     }
-
-    /// Pushes a photo record, and returns it with the path of an upload target for `JPEG`.
-    pub async fn prepare_upload(&self) -> (Value, String) {
-        let photo = self.push_record("photo", json!({})).await;
-        let path = get_photo_path(self.create_upload_target(&photo, JPEG.len()).await);
-        (photo, path)
-    }
-
-    /// Returns the photo record and the path of its file.
-    pub async fn upload_photo(&self) -> (Value, String) {
-        let (photo, path) = self.prepare_upload().await;
-        self.put_file(&path, JPEG).await.assert_success();
-        (photo, path)
-    }
 }
 
 impl Client {
@@ -80,25 +63,13 @@ impl Client {
     pub async fn pull_records(&self) -> Value {
         self.pull_page(None).await["records"].take()
     }
-
-    pub async fn create_upload_target(&self, photo: &Value, size_bytes: usize) -> Response {
-        self.post("/photos", json!({ "photoId": photo["id"], "sizeBytes": size_bytes })).await
-    }
-
-    pub async fn put_file(&self, path: &str, bytes: &[u8]) -> Response {
-        send_request(self.build_request(Method::PUT, path).body(bytes.to_vec())).await
-    }
 }
 
-pub fn get_photo_path(upload_target: Response) -> String {
-    format!("/photos/{}", get_string(&upload_target.into_json()["key"]))
-}
-
-/// Returns a version of `record` dated `LATER`.
+/// Returns a version of `record` dated `LATER_TIME`.
 pub fn edit_record(record: &Value, overrides: Value) -> Value {
-    merge_objects(record, json!({ "updatedAt": LATER, "data": merge_objects(&record["data"], overrides) }))
+    merge_objects(record, json!({ "updatedAt": LATER_TIME, "data": merge_objects(&record["data"], overrides) }))
 }
 
 pub fn create_tombstone(record: &Value) -> Value {
-    merge_objects(record, json!({ "updatedAt": LATER, "deletedAt": LATER, "data": null }))
+    merge_objects(record, json!({ "updatedAt": LATER_TIME, "deletedAt": LATER_TIME, "data": null }))
 }

@@ -1,0 +1,120 @@
+use crate::support::*;
+
+fn create_move_tombstone(photo: &Value) -> Value {
+    merge_objects(&create_tombstone(photo), json!({ "deletionReason": "moved_to_device" }))
+}
+
+async fn wait_until_store_is_empty(app: &TestApp) {
+    wait_until(async || app.object_store.object_count() == 0 && app.count_rows("photo_objects").await == 0).await;
+}
+
+/// Runs `interruption` between the object store's `put` and the completion of the upload.
+async fn interrupt_upload(app: &TestApp, phone: &Phone, path: &str, interruption: impl Future) -> Response {
+    let put_guard = app.object_store.put_lock.lock().await;
+    let interrupt = async {
+        wait_until(async || app.object_store.object_count() == 1).await;
+        interruption.await;
+        drop(put_guard);
+    };
+    tokio::join!(phone.put_file(path, JPEG), interrupt).0
+}
+
+#[tokio::test]
+async fn deletion_removes_object_and_remote_key() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, path) = phone.upload_photo().await;
+
+    phone.delete(&path).await.assert_success();
+
+    assert_eq!(app.object_store.object_count(), 0);
+    assert_eq!(phone.pull_records().await, json!([photo]));
+}
+
+#[tokio::test]
+async fn deletion_is_not_confirmed_while_store_holds_object() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (_, path) = phone.upload_photo().await;
+    app.object_store.outage.start();
+
+    for _ in 0..2 {
+        phone.delete(&path).await.assert_problem(StatusCode::SERVICE_UNAVAILABLE, "service_unavailable");
+    }
+}
+
+#[tokio::test]
+async fn tombstone_deletes_object() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, _) = phone.upload_photo().await;
+
+    phone.push_change(&create_tombstone(&photo)).await;
+
+    wait_until_store_is_empty(&app).await;
+}
+
+#[tokio::test]
+async fn tombstone_keeps_deletion_reason() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, _) = phone.upload_photo().await;
+    let tombstone = create_move_tombstone(&photo);
+
+    phone.push_change(&tombstone).await;
+
+    assert_eq!(phone.pull_records().await, json!([tombstone]));
+}
+
+#[tokio::test]
+async fn newer_edit_does_not_restore_photo_moved_to_device() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, _) = phone.upload_photo().await;
+    let tombstone = create_move_tombstone(&photo);
+    phone.push_change(&tombstone).await;
+
+    let result = phone.push_change(&merge_objects(&photo, json!({ "updatedAt": chrono::Utc::now() }))).await;
+
+    assert_eq!(result, json!({ "status": "stale", "record": tombstone }));
+}
+
+#[tokio::test]
+async fn tombstone_during_upload_leaves_no_object() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, path) = phone.prepare_upload().await;
+
+    let response = interrupt_upload(&app, &phone, &path, phone.push_change(&create_tombstone(&photo))).await;
+
+    response.assert_problem(StatusCode::NOT_FOUND, "not_found");
+    wait_until_store_is_empty(&app).await;
+}
+
+#[tokio::test]
+async fn account_deletion_during_upload_leaves_no_object() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (_, path) = phone.prepare_upload().await;
+
+    let response = interrupt_upload(&app, &phone, &path, phone.delete("/account")).await;
+
+    response.assert_problem(StatusCode::UNAUTHORIZED, "account_deleted");
+    wait_until_store_is_empty(&app).await;
+}
+
+#[tokio::test]
+async fn sweep_removes_only_expired_incomplete_uploads() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (_, stored_path) = phone.upload_photo().await;
+    let (_, expired_path) = phone.prepare_upload().await;
+    app.execute_sql("UPDATE photo_objects SET created_at = now() - interval '61 minutes'").await;
+    let (_, recent_path) = phone.prepare_upload().await;
+
+    app.run_maintenance().await;
+
+    phone.put_file(&expired_path, JPEG).await.assert_problem(StatusCode::NOT_FOUND, "not_found");
+    phone.put_file(&recent_path, JPEG).await.assert_success();
+    phone.get(&stored_path).await.assert_success();
+}
