@@ -12,6 +12,7 @@ use anyhow::Context;
 use axum::http::{HeaderValue, header};
 use etappe_server::accounts::AppIdentity;
 use etappe_server::config::{Config, read_optional_variable};
+use etappe_server::limits::ResourceLimits;
 use etappe_server::state::{AppState, Services};
 use etappe_server::{database, http, server};
 use sqlx::ConnectOptions;
@@ -71,6 +72,7 @@ fn create_config() -> anyhow::Result<Config> {
             android_package: "example.etappe".to_owned(),
             android_fingerprints: Vec::new(),
         },
+        limits: ResourceLimits::default(),
     })
 }
 

@@ -21,6 +21,8 @@ CREATE TABLE users (
     consented_at timestamptz,
     -- The greatest synced_at of the user's diary records.
     last_synced_at timestamptz NOT NULL DEFAULT 'epoch',
+    -- The number of the user's diary records, including tombstones.
+    diary_row_count integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL DEFAULT now(),
     CHECK ((consent_version IS NULL) = (consented_at IS NULL))
 );

@@ -8,6 +8,7 @@ use ipnet::IpNet;
 
 use crate::accounts::{AppIdentity, TokenKeys};
 use crate::encryption::KeyRing;
+use crate::limits::ResourceLimits;
 use crate::mail::EmailAddress;
 
 const DEFAULT_CLIENT_REQUEST_LIMIT: i32 = 100;
@@ -22,6 +23,7 @@ pub struct Config {
     /// Receives reports of group posts.
     pub operator_email: EmailAddress,
     pub app_identity: AppIdentity,
+    pub limits: ResourceLimits,
 }
 
 impl Config {
@@ -38,6 +40,7 @@ impl Config {
                 android_package: read_variable("ANDROID_PACKAGE")?,
                 android_fingerprints: read_list_variable("ANDROID_CERTIFICATE_FINGERPRINTS")?,
             },
+            limits: ResourceLimits::default(),
         })
     }
 }

@@ -9,6 +9,7 @@ mod events;
 mod groups;
 pub mod http;
 pub mod jobs;
+pub mod limits;
 pub mod mail;
 pub mod object_store;
 mod photos;

@@ -4,14 +4,11 @@ use std::sync::Arc;
 use sqlx::PgPool;
 use webauthn_rs::Webauthn;
 
-use crate::accounts::PasswordHasher;
 use crate::config::Config;
 use crate::encryption::ServerKey;
 use crate::events::EventHub;
-use crate::http::ConcurrencyLimit;
 use crate::mail::Mailer;
 use crate::object_store::ObjectStore;
-use crate::photos::MAX_CONCURRENT_TRANSFERS;
 
 /// The dependencies that differ between the production, dev and test entry points.
 pub struct Services {
@@ -29,8 +26,6 @@ pub struct SharedState {
     pub(crate) config: Config,
     pub(crate) services: Services,
     pub(crate) server_key: ServerKey,
-    pub(crate) password_hasher: PasswordHasher,
-    pub(crate) photo_transfers: ConcurrencyLimit,
     pub(crate) event_hub: EventHub,
 }
 
@@ -38,8 +33,6 @@ impl AppState {
     pub async fn new(pool: PgPool, config: Config, services: Services) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(SharedState {
             server_key: ServerKey::load_or_create(&pool, &config.key_ring).await?,
-            password_hasher: PasswordHasher::new(),
-            photo_transfers: ConcurrencyLimit::new(MAX_CONCURRENT_TRANSFERS),
             event_hub: EventHub::default(),
             pool,
             config,

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::CurrentUser;
-use super::credential_change::complete_credential_change;
+use super::credential_change::{begin_credential_change, complete_credential_change};
 use super::reauthentication::Reauthentication;
 use super::users::{find_user_id_by_email, load_user, update_email};
 use super::verification::{CodeSubmission, PendingAction, Verification, start_verification};
@@ -66,7 +66,7 @@ pub async fn confirm_email_change(
     }
     let user = load_user(&state, current_user.id).await?;
 
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_credential_change(&state, &current_user).await?;
     update_email(&state, &mut transaction, &user, &email_change.email).await?;
     submission.consume(&mut transaction).await?;
     let change = CredentialChange::EmailChanged;

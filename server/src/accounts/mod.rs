@@ -32,7 +32,6 @@ pub use self::access_token::TokenKeys;
 pub use self::app_identity::{AppIdentity, CertificateFingerprint, create_webauthn};
 pub(crate) use self::authentication::{ConsentingUser, CurrentUser, authenticate};
 pub use self::deletion::{delete_user, find_user_id};
-pub(crate) use self::password::PasswordHasher;
 pub(crate) use self::users::lock_user;
 use crate::state::AppState;
 

@@ -10,10 +10,10 @@ use webauthn_rs::prelude::Passkey;
 
 use super::CurrentUser;
 use super::ceremony::{PasskeyAttestation, PasskeyCeremony, finish_registration, start_registration};
-use super::credential_change::complete_credential_change;
+use super::credential_change::{begin_credential_change, complete_credential_change};
 use super::reauthentication::Reauthentication;
 use super::sessions::check_device_name;
-use super::users::{User, load_user, lock_user};
+use super::users::{User, load_user};
 use crate::error::{ApiResult, ConstraintResultExt, ProblemCode};
 use crate::http::{Json, Path};
 use crate::mail::CredentialChange;
@@ -133,7 +133,7 @@ pub async fn add_passkey(
     let passkey = finish_registration(&state, current_user.id, &request.passkey).await?;
     let user = load_user(&state, current_user.id).await?;
 
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_credential_change(&state, &current_user).await?;
     insert_passkey(&state, &mut transaction, &user, &passkey, &request.device_name).await?;
     let change = CredentialChange::PasskeyAdded;
     complete_credential_change(&state, &mut transaction, &user, Some(current_user.session_id), change).await?;
@@ -152,9 +152,8 @@ pub async fn remove_passkey(
 ) -> ApiResult<StatusCode> {
     let user = request.reauthentication.verify(&state, &current_user).await?;
 
-    let mut transaction = state.pool.begin().await?;
-    // Without the lock, two concurrent removals could each see the other's passkey remain.
-    lock_user(&mut transaction, user.id).await?;
+    let mut transaction = begin_credential_change(&state, &current_user).await?;
+    // The transaction holds the user's lock, so two concurrent removals cannot each count the other's passkey.
     let has_other_passkey = sqlx::query_scalar!(
         r#"DELETE FROM passkeys WHERE user_id = $1 AND id = $2
            RETURNING EXISTS (SELECT FROM passkeys WHERE user_id = $1 AND id <> $2) AS "has_other_passkey!""#,

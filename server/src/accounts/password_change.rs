@@ -4,7 +4,7 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::CurrentUser;
-use super::credential_change::complete_credential_change;
+use super::credential_change::{begin_credential_change, complete_credential_change};
 use super::password::Password;
 use super::reauthentication::Reauthentication;
 use super::users::update_password_hash;
@@ -31,9 +31,9 @@ pub async fn change_password(
 ) -> ApiResult<StatusCode> {
     request.new_password.check_length("newPassword")?;
     let user = request.reauthentication.verify(&state, &current_user).await?;
-    let password_hash = state.password_hasher.hash(request.new_password).await?;
+    let password_hash = request.new_password.hash(&state).await?;
 
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_credential_change(&state, &current_user).await?;
     update_password_hash(&mut transaction, user.id, &password_hash).await?;
     let change = CredentialChange::PasswordChanged;
     complete_credential_change(&state, &mut transaction, &user, Some(current_user.session_id), change).await?;

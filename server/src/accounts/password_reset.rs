@@ -69,7 +69,7 @@ pub async fn confirm_password_reset(
     check_device_name(&request.device_name)?;
     let reset: PendingPasswordReset = request.submission.verify(&state).await?;
     let user = load_user(&state, reset.user_id.ok_or(ProblemCode::InvalidCode)?).await?;
-    let password_hash = state.password_hasher.hash(request.new_password).await?;
+    let password_hash = request.new_password.hash(&state).await?;
     SIGN_IN_ATTEMPTS.reset(&state, &user.email).await?;
 
     let mut transaction = state.pool.begin().await?;

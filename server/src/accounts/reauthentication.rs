@@ -22,7 +22,7 @@ impl Reauthentication {
         REAUTHENTICATIONS.consume(state, current_user.id).await?;
         let user = load_user(state, current_user.id).await?;
         let is_verified = match self {
-            Self::Password { password } => state.password_hasher.verify(password, user.password_hash.clone()).await?,
+            Self::Password { password } => password.verify(state, user.password_hash.clone()).await?,
             Self::Passkey { passkey } => finish_authentication(state, &passkey).await?.id == user.id,
         };
         if is_verified { Ok(user) } else { Err(ProblemCode::ReauthenticationFailed.into()) }

@@ -45,7 +45,7 @@ pub async fn sign_in_with_password(
         .fetch_optional(&state.pool)
         .await?;
     let password_hash = row.as_ref().and_then(|row| row.password_hash.clone());
-    let is_correct = state.password_hasher.verify(request.password, password_hash).await?;
+    let is_correct = request.password.verify(&state, password_hash).await?;
     let row = row.filter(|_| is_correct).ok_or(ProblemCode::InvalidCredentials)?;
 
     SIGN_IN_ATTEMPTS.reset(&state, &email).await?;

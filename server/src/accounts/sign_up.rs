@@ -71,7 +71,7 @@ pub async fn start_sign_up(
     let password_hash = match password {
         Some(password) => {
             password.check_length("password")?;
-            Some(state.password_hasher.hash(password).await?)
+            Some(password.hash(&state).await?)
         }
         None => None,
     };

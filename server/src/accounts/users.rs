@@ -23,6 +23,10 @@ pub struct User {
     pub created_at: DateTime<Utc>,
 }
 
+pub struct LockedUser {
+    pub diary_row_count: i32,
+}
+
 pub async fn find_user(state: &AppState, user_id: Uuid) -> ApiResult<Option<User>> {
     let row = sqlx::query!(
         r#"SELECT email_ciphertext, password_hash, language AS "language: Language", master_key_id, wrapped_key,
@@ -101,10 +105,10 @@ pub async fn update_password_hash(transaction: &mut PgConnection, user_id: Uuid,
 }
 
 /// Makes `transaction` the only writer of the user's data until it ends.
-pub async fn lock_user(transaction: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
-    let query = sqlx::query!("SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE", user_id);
-    query.fetch_optional(transaction).await?.ok_or(ProblemCode::AccountDeleted)?;
-    Ok(())
+pub async fn lock_user(transaction: &mut PgConnection, user_id: Uuid) -> ApiResult<LockedUser> {
+    let query =
+        sqlx::query_as!(LockedUser, "SELECT diary_row_count FROM users WHERE id = $1 FOR NO KEY UPDATE", user_id);
+    Ok(query.fetch_optional(transaction).await?.ok_or(ProblemCode::AccountDeleted)?)
 }
 
 pub fn hash_email(state: &AppState, email: &EmailAddress) -> Vec<u8> {

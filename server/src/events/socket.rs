@@ -18,7 +18,6 @@ use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
 const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(5);
-const SEND_TIMEOUT: Duration = Duration::from_secs(5);
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
 /// Also the size of the read buffer, whose default costs 128 KB per connection.
 const MAX_MESSAGE_BYTES: usize = 4096;
@@ -75,7 +74,7 @@ async fn open_event_socket(
             let Err(reason) = serve_connection(&state, &mut socket).await;
             let frame = CloseFrame { code: reason as u16, reason: "".into() };
             // The peer may be gone already.
-            send_frame(&mut socket, Message::Close(Some(frame))).await.ok();
+            send_frame(&state, &mut socket, Message::Close(Some(frame))).await.ok();
         }))
 }
 
@@ -100,7 +99,7 @@ async fn relay_events(
     events: &mut broadcast::Receiver<Event>,
 ) -> Result<Infallible, CloseReason> {
     authenticate(state, claims).await?;
-    send_message(socket, ServerMessage::Ready).await?;
+    send_message(state, socket, ServerMessage::Ready).await?;
 
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
     let mut is_awaiting_pong = false;
@@ -108,8 +107,8 @@ async fn relay_events(
         tokio::select! {
             event = events.recv() => match event.map_err(|_| CloseReason::TryAgain)? {
                 Event::DiaryChanged { origin_session_id } if origin_session_id == claims.session_id => {}
-                Event::DiaryChanged { .. } => send_message(socket, ServerMessage::DiaryChanged).await?,
-                Event::GroupChanged => send_message(socket, ServerMessage::GroupChanged).await?,
+                Event::DiaryChanged { .. } => send_message(state, socket, ServerMessage::DiaryChanged).await?,
+                Event::GroupChanged => send_message(state, socket, ServerMessage::GroupChanged).await?,
                 Event::SessionsRevoked => {
                     authenticate(state, claims).await?;
                 }
@@ -128,20 +127,20 @@ async fn relay_events(
                     return Err(CloseReason::TryAgain);
                 }
                 is_awaiting_pong = true;
-                send_frame(socket, Message::Ping(Default::default())).await?;
+                send_frame(state, socket, Message::Ping(Default::default())).await?;
                 // JavaScript cannot observe pings, so the client gets a heartbeat of its own.
-                send_message(socket, ServerMessage::Heartbeat).await?;
+                send_message(state, socket, ServerMessage::Heartbeat).await?;
             }
         }
     }
 }
 
-async fn send_message(socket: &mut WebSocket, message: ServerMessage) -> Result<(), CloseReason> {
-    send_frame(socket, Message::text(serde_json::json!(message).to_string())).await
+async fn send_message(state: &AppState, socket: &mut WebSocket, message: ServerMessage) -> Result<(), CloseReason> {
+    send_frame(state, socket, Message::text(serde_json::json!(message).to_string())).await
 }
 
-async fn send_frame(socket: &mut WebSocket, frame: Message) -> Result<(), CloseReason> {
-    match timeout(SEND_TIMEOUT, socket.send(frame)).await {
+async fn send_frame(state: &AppState, socket: &mut WebSocket, frame: Message) -> Result<(), CloseReason> {
+    match timeout(state.config.limits.socket_send_timeout, socket.send(frame)).await {
         Ok(Ok(())) => Ok(()),
         _ => Err(CloseReason::TryAgain),
     }

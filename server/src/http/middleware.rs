@@ -1,62 +1,45 @@
-use std::time::{Duration, Instant};
+use std::time::Duration;
 
 use anyhow::anyhow;
 use axum::Router;
-use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
-use axum::http::{HeaderValue, header};
-use axum::middleware::{Next, from_fn};
+use axum::extract::DefaultBodyLimit;
+use axum::http::{HeaderValue, StatusCode, header};
+use axum::middleware::{from_fn, map_request, map_response};
 use axum::response::{IntoResponse, Response};
 use tower_http::catch_panic::CatchPanicLayer;
-use tower_http::set_header::SetResponseHeaderLayer;
-use tracing::Instrument;
-use uuid::Uuid;
+use tower_http::propagate_header::PropagateHeaderLayer;
+use tower_http::set_header::{SetRequestHeaderLayer, SetResponseHeaderLayer};
+use tower_http::timeout::TimeoutLayer;
+use tower_http::trace::TraceLayer;
 
+use super::request_log::{REQUEST_ID_HEADER, create_request_id, create_request_span, log_response};
+use super::schema_version::check_schema_version;
 use super::unread_body::discard_unread_body;
 use crate::error::{ApiError, ApiResult, ProblemCode};
 
 const MAX_BODY_BYTES: usize = 64 * 1024;
-pub const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
-/// Raise this when older apps can no longer sync without losing data.
-const MIN_SCHEMA_VERSION: u32 = 1;
 
-pub fn add_middleware(router: Router) -> Router {
+/// The first layer is the outermost.
+pub fn add_middleware(router: Router, request_timeout: Duration) -> Router {
     router.layer((
-        from_fn(trace_request),
+        SetRequestHeaderLayer::overriding(REQUEST_ID_HEADER, create_request_id),
+        PropagateHeaderLayer::new(REQUEST_ID_HEADER),
+        // `on_failure` is disabled because `ApiError` logs a failure with its cause.
+        TraceLayer::new_for_http().make_span_with(create_request_span).on_response(log_response).on_failure(()),
         SetResponseHeaderLayer::overriding(header::CACHE_CONTROL, HeaderValue::from_static("no-store")),
         CatchPanicLayer::custom(|_| ApiError::Internal(anyhow!("the handler panicked")).into_response()),
-        from_fn(enforce_timeout),
+        map_response(convert_timeout_to_problem),
+        TimeoutLayer::with_status_code(StatusCode::REQUEST_TIMEOUT, request_timeout),
         from_fn(discard_unread_body),
-        from_fn(check_schema_version),
+        map_request(check_schema_version),
         DefaultBodyLimit::max(MAX_BODY_BYTES),
     ))
 }
 
-/// Logs the route's pattern and a fresh ID, so that no text of the client's choice reaches the log.
-async fn trace_request(request: Request, next: Next) -> impl IntoResponse {
-    let request_id = Uuid::new_v4().to_string();
-    let route = request.extensions().get::<MatchedPath>().map(MatchedPath::as_str);
-    let span = tracing::info_span!("request", request_id, method = %request.method(), route);
-    let started_at = Instant::now();
-
-    let response = next.run(request).instrument(span.clone()).await;
-
-    let duration_ms = started_at.elapsed().as_micros() as f64 / 1000.0;
-    tracing::info!(parent: &span, status = response.status().as_u16(), duration_ms, "responded");
-    ([("x-request-id", request_id)], response)
-}
-
-async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {
-    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await.map_err(|_| ProblemCode::RequestTimeout.into())
-}
-
-/// Requests without the header pass: probes and the platforms' association checks do not send it.
-async fn check_schema_version(request: Request, next: Next) -> ApiResult<Response> {
-    if let Some(value) = request.headers().get("x-schema-version") {
-        let version = value.to_str().ok().and_then(|text| text.parse::<u32>().ok());
-        let version = version.ok_or_else(|| ApiError::Malformed("X-Schema-Version must be an integer".to_owned()))?;
-        if version < MIN_SCHEMA_VERSION {
-            return Err(ProblemCode::UpgradeRequired.into());
-        }
+/// `TimeoutLayer` responds without a body.
+async fn convert_timeout_to_problem(response: Response) -> ApiResult<Response> {
+    match response.status() {
+        StatusCode::REQUEST_TIMEOUT => Err(ProblemCode::RequestTimeout.into()),
+        _ => Ok(response),
     }
-    Ok(next.run(request).await)
 }

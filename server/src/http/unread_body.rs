@@ -1,4 +1,5 @@
 use std::sync::Arc;
+use std::time::Duration;
 
 use axum::body::{Body, HttpBody};
 use axum::extract::Request;
@@ -7,10 +8,9 @@ use axum::response::Response;
 use futures_util::{StreamExt, stream};
 use tokio::sync::Mutex;
 
-use super::middleware::REQUEST_TIMEOUT;
-
 /// Above the largest body that any route accepts.
 const MAX_DISCARDED_BYTES: u64 = 16 * 1024 * 1024;
+const DISCARD_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// Reads and discards what a handler left of the request body.
 ///
@@ -30,6 +30,6 @@ pub async fn discard_unread_body(request: Request, next: Next) -> Response {
     let response = next.run(Request::from_parts(parts, Body::from_stream(forwarded_chunks.fuse()))).await;
 
     let discard_chunks = async move { while let Some(Ok(_)) = chunks.lock().await.next().await {} };
-    tokio::spawn(tokio::time::timeout(REQUEST_TIMEOUT, discard_chunks));
+    tokio::spawn(tokio::time::timeout(DISCARD_TIMEOUT, discard_chunks));
     response
 }

@@ -28,7 +28,7 @@ pub async fn download_photo(
         .await?
         .ok_or(ProblemCode::NotFound)?;
 
-    let _permit = state.photo_transfers.acquire().await?;
+    let _permit = state.config.limits.photo_transfers.acquire().await?;
     let ciphertext = state.services.object_store.get(key).await.map_err(ApiError::Unavailable)?;
     Ok(JpegFile(user.key.decrypt_bytes(FILE_ENTITY, key, &ciphertext.ok_or(ProblemCode::NotFound)?)?))
 }

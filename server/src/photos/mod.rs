@@ -11,8 +11,6 @@ use utoipa_axum::routes;
 pub use self::deletion::{delete_objects, schedule_object_deletion, sweep_objects};
 use crate::state::AppState;
 
-/// A transfer holds a file and its ciphertext in memory, so this bounds them to about 160 MB.
-pub const MAX_CONCURRENT_TRANSFERS: usize = 8;
 const FILE_ENTITY: &str = "photo_file";
 
 #[derive(ToSchema)]

@@ -35,7 +35,7 @@ pub struct UploadTarget {
     key: Uuid,
 }
 
-/// Reserves a new key for a photo's file: at most 10 MB per file and 1 GB per account.
+/// Reserves a new key for a photo's file: at most 10 MiB per file and 1 GiB per account.
 #[utoipa::path(post, path = "/photos", operation_id = "createUploadTarget",
     responses((status = 200, body = UploadTarget)))]
 pub async fn create_upload_target(
@@ -92,7 +92,7 @@ pub async fn upload_photo(
         return Ok(StatusCode::NO_CONTENT);
     }
 
-    let permit = state.photo_transfers.acquire().await?;
+    let permit = state.config.limits.photo_transfers.acquire().await?;
     let ciphertext = user.key.encrypt_bytes(FILE_ENTITY, key, &read_jpeg(body, target.size_bytes as usize).await?.0)?;
     state.services.object_store.put(key, ciphertext).await.map_err(ApiError::Unavailable)?;
     drop(permit);

@@ -3,6 +3,9 @@
 mod entities;
 mod pull;
 mod push;
+mod push_plan;
+mod push_request;
+mod push_result;
 mod record;
 mod rules;
 mod storage;

@@ -95,16 +95,18 @@ pub async fn load_records_by_id(
 }
 
 /// Overwrites the stored versions of `records`, which must be distinct rows, in a constant number of statements.
+/// `new_row_count` of them have no stored version.
 pub async fn write_records(
     transaction: &mut PgConnection,
     user: &CurrentUser,
     records: &[SyncRecord],
+    new_row_count: i32,
 ) -> ApiResult<()> {
     let ciphertexts = records
         .iter()
         .map(|record| user.key.encrypt(record.entity(), record.id, &record.content))
         .collect::<anyhow::Result<Vec<_>>>()?;
-    let last_synced_at = advance_synced_at(transaction, user, records.len()).await?;
+    let last_synced_at = register_write(transaction, user, records.len(), new_row_count).await?;
 
     sqlx::query!(
         "INSERT INTO diary_records AS stored
@@ -141,7 +143,7 @@ pub async fn set_remote_key(
     photo_id: Uuid,
     remote_key: Option<Uuid>,
 ) -> ApiResult<()> {
-    let synced_at = advance_synced_at(transaction, user, 1).await?;
+    let synced_at = register_write(transaction, user, 1, 0).await?;
     sqlx::query!(
         "UPDATE photos SET remote_key = $3, synced_at = $4 WHERE user_id = $1 AND id = $2",
         user.id,
@@ -154,20 +156,24 @@ pub async fn set_remote_key(
     Ok(())
 }
 
+/// Records a write on the user's row and notifies the user's other phones.
+///
 /// Reserves `row_count` consecutive microseconds after the user's previous `synced_at` and returns the last one.
-/// Also tells the user's other phones to pull.
-async fn advance_synced_at(
+async fn register_write(
     transaction: &mut PgConnection,
     user: &CurrentUser,
     row_count: usize,
+    new_row_count: i32,
 ) -> ApiResult<DateTime<Utc>> {
     publish_event(transaction, vec![user.id], Event::DiaryChanged { origin_session_id: user.session_id }).await?;
     let query = sqlx::query_scalar!(
         "UPDATE users
-         SET last_synced_at = greatest(last_synced_at, clock_timestamp()) + $2::bigint * interval '1 microsecond'
+         SET last_synced_at = greatest(last_synced_at, clock_timestamp()) + $2::bigint * interval '1 microsecond',
+             diary_row_count = diary_row_count + $3
          WHERE id = $1 RETURNING last_synced_at",
         user.id,
         row_count as i64,
+        new_row_count,
     );
     Ok(query.fetch_one(transaction).await?)
 }

@@ -4,9 +4,11 @@ use crate::support::*;
 
 const NEW_MASTER_KEY: &str = "second:AgICAgICAgICAgICAgICAgICAgICAgICAgICAgICAgI=";
 
+/// Returns the last line of the output. Log lines, such as a warning about a slow statement, can precede it.
 async fn rotate_master_key(app: &TestApp) -> String {
     let key_ring = format!("{NEW_MASTER_KEY},{MASTER_KEY}");
-    run_command(create_command(&app.database).env("MASTER_KEYS", key_ring).arg("rotate-master-key")).await.unwrap()
+    let output = run_command(create_command(&app.database).env("MASTER_KEYS", key_ring).arg("rotate-master-key")).await;
+    output.unwrap().lines().last().unwrap().to_owned()
 }
 
 #[tokio::test]

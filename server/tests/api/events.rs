@@ -15,14 +15,25 @@ async fn push_notifies_other_phone() {
 }
 
 #[tokio::test]
-async fn push_notifies_neither_its_phone_nor_other_users() {
+async fn push_does_not_notify_its_own_phone() {
     let app = TestApp::start().await;
-    let group = app.create_group().await;
-    let mut socket = EventSocket::subscribe(&group.owner).await;
+    let phone = app.create_user().await;
+    let mut socket = EventSocket::subscribe(&phone).await;
 
-    group.owner.push_weight().await;
-    group.member.push_weight().await;
-    group.member.post_message("Hallo").await;
+    phone.push_weight().await;
+    phone.create_group("Sonntagsrunde").await.assert_success();
+
+    assert_eq!(socket.receive_event().await, "group_changed");
+}
+
+#[tokio::test]
+async fn push_does_not_notify_other_user() {
+    let app = TestApp::start().await;
+    let other_user = app.create_user().await;
+    let mut socket = EventSocket::subscribe(&other_user).await;
+
+    app.create_user().await.push_weight().await;
+    other_user.create_group("Sonntagsrunde").await.assert_success();
 
     assert_eq!(socket.receive_event().await, "group_changed");
 }
@@ -43,12 +54,15 @@ async fn post_reaches_member_connected_to_other_process() {
 async fn removal_is_last_group_event_of_member() {
     let app = TestApp::start().await;
     let group = app.create_group().await;
-    let second_phone = app.create_second_phone(&group.member).await;
+    let member = app.create_user().await;
+    let second_phone = app.create_second_phone(&member).await;
     let mut socket = EventSocket::subscribe(&second_phone).await;
+    member.join_group(&group.invite_code).await.assert_success();
+    assert_eq!(socket.receive_event().await, "group_changed");
 
-    group.owner.remove_member(&group.member).await;
+    group.owner.remove_member(&member).await;
     group.owner.post_message("Hallo").await;
-    group.member.push_weight().await;
+    member.push_weight().await;
 
     assert_eq!(socket.receive_event().await, "group_changed");
     assert_eq!(socket.receive_event().await, "diary_changed");

@@ -6,7 +6,7 @@ use crate::support::*;
 
 async fn interrupt_database(app: &TestApp) {
     app.database.start_outage().await;
-    app.anonymous.get("/health/ready").await.assert_problem(StatusCode::SERVICE_UNAVAILABLE, "service_unavailable");
+    app.anonymous.get("/health/ready").await.assert_unavailable();
     app.database.end_outage().await;
 }
 
@@ -58,14 +58,14 @@ async fn requests_and_jobs_recover_after_database_outage() {
 #[tokio::test]
 async fn live_updates_recover_after_database_outage() {
     let app = TestApp::start().await;
-    let group = app.create_group().await;
-    let mut interrupted_socket = EventSocket::subscribe(&group.member).await;
+    let phone = app.create_user().await;
+    let mut interrupted_socket = EventSocket::subscribe(&phone).await;
 
     interrupt_database(&app).await;
 
     assert_eq!(interrupted_socket.receive_event().await, "close 1013");
-    let mut socket = EventSocket::subscribe(&group.member).await;
-    group.owner.post_message("Hallo").await;
+    let mut socket = EventSocket::subscribe(&phone).await;
+    phone.create_group("Sonntagsrunde").await.assert_success();
     assert_eq!(socket.receive_event().await, "group_changed");
 }
 

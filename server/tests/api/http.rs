@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 
@@ -88,4 +90,24 @@ async fn json_routes_refuse_malformed_body() {
             send_request(request).await.assert_problem(StatusCode::BAD_REQUEST, "invalid_request");
         }
     }
+}
+
+#[tokio::test]
+async fn request_id_of_client_is_replaced() {
+    let app = TestApp::start().await;
+    let request = app.anonymous.build_request(Method::GET, "/health/live").header("x-request-id", "client-text");
+
+    let response = send_request(request).await;
+
+    assert_ne!(response.headers["x-request-id"], "client-text");
+    assert!(!read_logs().contains("client-text"));
+}
+
+#[tokio::test]
+async fn blocked_request_times_out_with_problem() {
+    let app = TestApp::start_with(|config, _| config.limits.request_timeout = Duration::from_millis(100)).await;
+    let mut transaction = app.state.pool.begin().await.unwrap();
+    sqlx::query("LOCK TABLE server_state").execute(&mut *transaction).await.unwrap();
+
+    app.anonymous.get("/health/ready").await.assert_problem(StatusCode::REQUEST_TIMEOUT, "request_timeout");
 }

@@ -47,6 +47,16 @@ async fn registration_requires_discoverable_credential() {
 }
 
 #[tokio::test]
+async fn registration_requires_current_password() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+
+    let response = phone.start_passkey_registration("incorrect").await;
+
+    response.assert_problem(StatusCode::FORBIDDEN, "reauthentication_failed");
+}
+
+#[tokio::test]
 async fn registration_of_other_user_is_refused() {
     let app = TestApp::start().await;
     let phone = app.create_user().await;

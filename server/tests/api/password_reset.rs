@@ -80,3 +80,16 @@ async fn credential_change_cancels_pending_reset() {
 
     confirm_reset(&app, &submission, NEW_PASSWORD).await.assert_problem(StatusCode::BAD_REQUEST, "code_expired");
 }
+
+#[tokio::test]
+async fn overlapping_password_change_cannot_undo_reset() {
+    let app = TestApp::start().await;
+    let old_phone = app.sign_up(EMAIL).await;
+    let submission = request_reset_code(&app, EMAIL).await;
+    let reset = confirm_reset(&app, &submission, "the password of the reset");
+
+    let (_, change_response) = app.overlap_requests(reset, old_phone.change_password(PASSWORD)).await;
+
+    change_response.assert_problem(StatusCode::UNAUTHORIZED, "invalid_access_token");
+    app.anonymous.sign_in(EMAIL, "the password of the reset").await.assert_success();
+}

@@ -8,17 +8,6 @@ async fn wait_until_store_is_empty(app: &TestApp) {
     wait_until(async || app.object_store.object_count() == 0 && app.count_rows("photo_objects").await == 0).await;
 }
 
-/// Runs `interruption` between the object store's `put` and the completion of the upload.
-async fn interrupt_upload(app: &TestApp, phone: &Phone, path: &str, interruption: impl Future) -> Response {
-    let put_guard = app.object_store.put_lock.lock().await;
-    let interrupt = async {
-        wait_until(async || app.object_store.object_count() == 1).await;
-        interruption.await;
-        drop(put_guard);
-    };
-    tokio::join!(phone.put_file(path, JPEG), interrupt).0
-}
-
 #[tokio::test]
 async fn deletion_removes_object_and_remote_key() {
     let app = TestApp::start().await;
@@ -39,7 +28,7 @@ async fn deletion_is_not_confirmed_while_store_holds_object() {
     app.object_store.outage.start();
 
     for _ in 0..2 {
-        phone.delete(&path).await.assert_problem(StatusCode::SERVICE_UNAVAILABLE, "service_unavailable");
+        phone.delete(&path).await.assert_unavailable();
     }
 }
 
@@ -52,6 +41,18 @@ async fn tombstone_deletes_object() {
     phone.push_change(&create_tombstone(&photo)).await;
 
     wait_until_store_is_empty(&app).await;
+}
+
+#[tokio::test]
+async fn photo_restored_by_newer_edit_has_no_remote_key() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, _) = phone.upload_photo().await;
+    phone.push_change(&create_tombstone(&photo)).await;
+
+    phone.push_change(&merge_objects(&photo, json!({ "updatedAt": chrono::Utc::now() }))).await;
+
+    assert_eq!(phone.pull_records().await[0]["data"], photo["data"]);
 }
 
 #[tokio::test]
@@ -85,10 +86,37 @@ async fn tombstone_during_upload_leaves_no_object() {
     let phone = app.create_user().await;
     let (photo, path) = phone.prepare_upload().await;
 
-    let response = interrupt_upload(&app, &phone, &path, phone.push_change(&create_tombstone(&photo))).await;
+    let (response, _) = app.interrupt_upload(&phone, &path, phone.push_change(&create_tombstone(&photo))).await;
 
     response.assert_problem(StatusCode::NOT_FOUND, "not_found");
     wait_until_store_is_empty(&app).await;
+}
+
+#[tokio::test]
+async fn tombstone_overlapping_upload_completion_leaves_no_object() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, path) = phone.prepare_upload().await;
+    let tombstone = create_tombstone(&photo);
+
+    let (_, response) = app.overlap_requests(phone.push_change(&tombstone), phone.put_file(&path, JPEG)).await;
+
+    response.assert_problem(StatusCode::NOT_FOUND, "not_found");
+    wait_until_store_is_empty(&app).await;
+}
+
+#[tokio::test]
+async fn deletion_of_replaced_file_keeps_new_file() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let (photo, old_path) = phone.upload_photo().await;
+    let new_path = get_photo_path(phone.create_upload_target(&photo, JPEG.len()).await);
+
+    let (_, deletion) = app.overlap_requests(phone.put_file(&new_path, JPEG), phone.delete(&old_path)).await;
+
+    assert!([StatusCode::NO_CONTENT, StatusCode::NOT_FOUND].contains(&deletion.status));
+    assert!(new_path.ends_with(&get_string(&phone.pull_records().await[0]["data"]["remoteKey"])));
+    assert_eq!(phone.get(&new_path).await.bytes, JPEG);
 }
 
 #[tokio::test]
@@ -97,7 +125,7 @@ async fn account_deletion_during_upload_leaves_no_object() {
     let phone = app.create_user().await;
     let (_, path) = phone.prepare_upload().await;
 
-    let response = interrupt_upload(&app, &phone, &path, phone.delete("/account")).await;
+    let (response, _) = app.interrupt_upload(&phone, &path, phone.delete("/account")).await;
 
     response.assert_problem(StatusCode::UNAUTHORIZED, "account_deleted");
     wait_until_store_is_empty(&app).await;

@@ -137,7 +137,7 @@ async fn upload_can_be_retried_after_store_outage() {
     let phone = app.create_user().await;
     let (_, path) = phone.prepare_upload().await;
     app.object_store.outage.start();
-    phone.put_file(&path, JPEG).await.assert_problem(StatusCode::SERVICE_UNAVAILABLE, "service_unavailable");
+    phone.put_file(&path, JPEG).await.assert_unavailable();
 
     app.object_store.outage.end();
 

@@ -11,6 +11,15 @@ use tokio::process::Command;
 use crate::object_store::assert_object_store_contract;
 use crate::support::*;
 
+/// A SeaweedFS that has just started accepts connections before it can store an object.
+async fn wait_for_s3_store() -> S3ObjectStore {
+    let store = S3ObjectStore::from_environment().unwrap();
+    let key = Uuid::new_v4();
+    wait_for(async || store.put(key, b"probe".to_vec()).await.inspect_err(|error| println!("{error:#}")).ok()).await;
+    store.delete(key).await.unwrap();
+    store
+}
+
 async fn wait_for_mailpit_message(recipient: &str) -> Value {
     let mailpit_url: String = read_variable("MAILPIT_URL").unwrap();
     let http = reqwest::Client::builder().no_proxy().build().unwrap();
@@ -23,13 +32,13 @@ async fn wait_for_mailpit_message(recipient: &str) -> Value {
 #[tokio::test]
 #[ignore = "needs the S3_* variables"]
 async fn s3_store_meets_contract() {
-    assert_object_store_contract(&S3ObjectStore::from_environment().unwrap()).await;
+    assert_object_store_contract(&wait_for_s3_store().await).await;
 }
 
 #[tokio::test]
 #[ignore = "needs the S3_* variables"]
 async fn s3_holds_photo_only_as_ciphertext() {
-    let store = Arc::new(S3ObjectStore::from_environment().unwrap());
+    let store = Arc::new(wait_for_s3_store().await);
     let app = TestApp::start_with(|_, services| services.object_store = store.clone()).await;
     let phone = app.create_user().await;
 

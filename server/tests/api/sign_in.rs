@@ -71,3 +71,13 @@ async fn successful_sign_in_resets_rate_limit() {
 
     app.anonymous.sign_in(EMAIL, PASSWORD).await.assert_success();
 }
+
+#[tokio::test]
+async fn sign_in_overlapping_password_change_is_refused() {
+    let app = TestApp::start().await;
+    let phone = app.sign_up(EMAIL).await;
+
+    let (_, response) = app.overlap_requests(phone.change_password(PASSWORD), phone.sign_in(EMAIL, PASSWORD)).await;
+
+    response.assert_problem(StatusCode::UNAUTHORIZED, "invalid_credentials");
+}

@@ -1,9 +1,7 @@
 use crate::support::*;
 
 async fn count_push_statements(phone: &Phone, change_count: usize) -> usize {
-    let response = phone.post("/sync/push", json!({ "changes": phone.create_weights(change_count) })).await;
-    let request_id = response.headers["x-request-id"].to_str().unwrap();
-    read_logs().lines().filter(|line| line.contains(request_id) && line.contains("sqlx::query")).count()
+    count_statements(&phone.post("/sync/push", json!({ "changes": phone.create_weights(change_count) })).await)
 }
 
 #[tokio::test]
@@ -64,4 +62,14 @@ async fn statement_count_is_independent_of_batch_size() {
 
     assert!(statement_count > 0);
     assert_eq!(count_push_statements(&phone, 500).await, statement_count);
+}
+
+#[tokio::test]
+async fn body_above_8_mebibytes_is_refused() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+
+    let response = phone.post_text("/sync/push", " ".repeat(8 * 1024 * 1024 + 1)).await;
+
+    response.assert_problem(StatusCode::PAYLOAD_TOO_LARGE, "payload_too_large");
 }

@@ -51,6 +51,30 @@ async fn older_change_does_not_restore_deleted_record() {
 }
 
 #[tokio::test]
+async fn newer_change_restores_deleted_record() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let weight = phone.create_weight();
+    phone.push_change(&create_tombstone(&weight)).await;
+
+    phone.push_change(&postdate_record(&weight, TimeDelta::zero())).await;
+
+    assert_eq!(phone.pull_records().await[0]["data"], weight["data"]);
+}
+
+#[tokio::test]
+async fn older_change_does_not_overwrite_overlapping_newer_change() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let original = phone.create_weight();
+    let edit = edit_record(&original, json!({ "note": "newer" }));
+
+    app.overlap_requests(phone.push_change(&edit), phone.push_change(&original)).await;
+
+    assert_eq!(phone.pull_records().await, json!([edit]));
+}
+
+#[tokio::test]
 async fn change_from_fast_clock_is_not_stored() {
     let app = TestApp::start().await;
     let phone = app.create_user().await;

@@ -1,6 +1,6 @@
 use std::cell::Cell;
 
-use futures_util::future::join_all;
+use futures_util::{StreamExt, stream};
 
 use crate::support::*;
 
@@ -42,6 +42,60 @@ async fn old_change_pushed_late_follows_cursor() {
 }
 
 #[tokio::test]
+async fn change_follows_cursor_after_server_clock_moved_back() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    phone.push_weight().await;
+    app.execute_sql(
+        "UPDATE diary_records SET synced_at = synced_at + interval '1 hour';
+         UPDATE users SET last_synced_at = last_synced_at + interval '1 hour'",
+    )
+    .await;
+    let page = phone.pull_page(None).await;
+
+    let weight = phone.push_weight().await;
+
+    assert_eq!(phone.pull_page(Some(&page)).await["records"], json!([weight]));
+}
+
+#[tokio::test]
+async fn change_follows_cursor_from_before_restore() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    phone.push_weight().await;
+    let page = phone.pull_page(None).await;
+    app.execute_sql("DELETE FROM diary_records; UPDATE users SET last_synced_at = DEFAULT").await;
+
+    let weight = phone.push_weight().await;
+
+    assert_eq!(phone.pull_page(Some(&page)).await["records"], json!([weight]));
+}
+
+#[tokio::test]
+async fn edit_follows_cursor() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let edit = edit_record(&phone.push_weight().await, json!({ "note": "edited" }));
+    let page = phone.pull_page(None).await;
+
+    phone.push_change(&edit).await;
+
+    assert_eq!(phone.pull_page(Some(&page)).await["records"], json!([edit]));
+}
+
+#[tokio::test]
+async fn pull_without_changes_takes_one_statement() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    phone.push_weight().await;
+    let cursor = get_string(&phone.pull_page(None).await["nextCursor"]);
+
+    let response = phone.get(&format!("/sync/pull?since={cursor}")).await;
+
+    assert_eq!(count_statements(&response), 1);
+}
+
+#[tokio::test]
 async fn pull_without_changes_keeps_cursor() {
     let app = TestApp::start().await;
     let phone = app.create_user().await;
@@ -78,7 +132,7 @@ async fn pulls_during_concurrent_pushes_skip_no_record() {
 
     tokio::join!(
         async {
-            join_all((0..100).map(|_| phone.push_weight())).await;
+            stream::iter(0..100).map(|_| phone.push_weight()).buffer_unordered(8).collect::<Vec<_>>().await;
             is_pushing.set(false);
         },
         async {

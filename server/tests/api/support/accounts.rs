@@ -50,6 +50,12 @@ impl Client {
         self.post("/auth/password-reset", json!({ "email": email, "language": "en" })).await
     }
 
+    pub async fn change_password(&self, current_password: &str) -> Response {
+        let request =
+            json!({ "reauthentication": create_reauthentication(current_password), "newPassword": NEW_PASSWORD });
+        self.put("/account/password", request).await
+    }
+
     pub async fn refresh_tokens(&self, refresh_token: &str) -> Response {
         self.post("/auth/refresh", json!({ "refreshToken": refresh_token })).await
     }

@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use etappe_server::accounts::{AppIdentity, create_webauthn};
 use etappe_server::config::Config;
+use etappe_server::limits::ResourceLimits;
 use etappe_server::mail::Mail;
 use etappe_server::state::{AppState, Services};
 use etappe_server::{database, http, server};
@@ -85,5 +86,6 @@ fn create_config() -> Config {
             android_package: "example.etappe".to_owned(),
             android_fingerprints: vec![create_android_fingerprint().parse().unwrap()],
         },
+        limits: ResourceLimits::default(),
     }
 }

@@ -122,6 +122,11 @@ impl Response {
     }
 
     #[track_caller]
+    pub fn assert_unavailable(&self) {
+        self.assert_problem(StatusCode::SERVICE_UNAVAILABLE, "service_unavailable");
+    }
+
+    #[track_caller]
     pub fn assert_invalid_field(&self, expected_field: &str) {
         self.assert_problem(StatusCode::UNPROCESSABLE_ENTITY, "invalid_field");
         assert_eq!(self.parse_body()["field"], expected_field);

@@ -3,6 +3,8 @@ use std::sync::Mutex;
 
 use etappe_server::server::DEFAULT_LOG_FILTER;
 
+use super::Response;
+
 static LOG_BYTES: Mutex<Vec<u8>> = Mutex::new(Vec::new());
 
 struct LogWriter;
@@ -26,4 +28,10 @@ pub fn capture_logs() {
 
 pub fn read_logs() -> String {
     String::from_utf8(LOG_BYTES.lock().unwrap().clone()).unwrap()
+}
+
+/// Returns the number of SQL statements that the request of `response` ran.
+pub fn count_statements(response: &Response) -> usize {
+    let request_id = response.headers["x-request-id"].to_str().unwrap();
+    read_logs().lines().filter(|line| line.contains(request_id) && line.contains("sqlx::query")).count()
 }

@@ -2,6 +2,7 @@ mod accounts;
 mod app;
 mod authenticator;
 mod client;
+mod concurrency;
 mod database;
 mod fakes;
 mod group;

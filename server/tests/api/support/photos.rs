@@ -2,6 +2,25 @@ use super::*;
 
 pub const JPEG: &[u8] = b"\xFF\xD8\xFF\xE0 JFIF marker-pixels \xFF\xD9";
 
+impl TestApp {
+    /// Runs `interruption` between the object store's `put` and the completion of an upload to `path`.
+    pub async fn interrupt_upload<T>(
+        &self,
+        client: &Client,
+        path: &str,
+        interruption: impl Future<Output = T>,
+    ) -> (Response, T) {
+        let initial_count = self.object_store.object_count();
+        let put_guard = self.object_store.put_lock.lock().await;
+        tokio::join!(client.put_file(path, JPEG), async {
+            wait_until(async || self.object_store.object_count() > initial_count).await;
+            let output = interruption.await;
+            drop(put_guard);
+            output
+        })
+    }
+}
+
 impl Phone {
     /// Pushes a photo record, and returns it with the path of an upload target for `JPEG`.
     pub async fn prepare_upload(&self) -> (Value, String) {

@@ -2,11 +2,6 @@ use crate::support::*;
 
 const NEW_EMAIL: &str = "new@example.com";
 
-async fn change_password(phone: &Phone, current_password: &str) -> Response {
-    let request = json!({ "reauthentication": create_reauthentication(current_password), "newPassword": NEW_PASSWORD });
-    phone.put("/account/password", request).await
-}
-
 async fn start_email_change(phone: &Phone, current_password: &str) -> Response {
     let request = json!({ "reauthentication": create_reauthentication(current_password), "email": NEW_EMAIL });
     phone.post("/account/email", request).await
@@ -18,60 +13,11 @@ async fn change_email(app: &TestApp, phone: &Phone) {
 }
 
 #[tokio::test]
-async fn password_change_replaces_password() {
+async fn email_change_requires_current_password() {
     let app = TestApp::start().await;
     let phone = app.create_user().await;
 
-    change_password(&phone, PASSWORD).await.assert_success();
-
-    app.anonymous.sign_in(&phone.email, NEW_PASSWORD).await.assert_success();
-    app.anonymous.sign_in(&phone.email, PASSWORD).await.assert_problem(StatusCode::UNAUTHORIZED, "invalid_credentials");
-}
-
-#[tokio::test]
-async fn password_change_signs_only_other_phones_out() {
-    let app = TestApp::start().await;
-    let phone = app.create_user().await;
-    let second_phone = app.create_second_phone(&phone).await;
-
-    change_password(&phone, PASSWORD).await.assert_success();
-
-    phone.get("/account").await.assert_success();
-    second_phone.get("/account").await.assert_problem(StatusCode::UNAUTHORIZED, "invalid_access_token");
-}
-
-#[tokio::test]
-async fn password_change_notifies_address() {
-    let app = TestApp::start().await;
-    let phone = app.create_user().await;
-
-    change_password(&phone, PASSWORD).await.assert_success();
-
-    assert!(app.take_mail(&phone.email).await.text.contains("Your password was changed."));
-}
-
-#[tokio::test]
-async fn changes_require_current_password() {
-    let app = TestApp::start().await;
-    let phone = app.create_user().await;
-
-    change_password(&phone, "incorrect").await.assert_problem(StatusCode::FORBIDDEN, "reauthentication_failed");
     start_email_change(&phone, "incorrect").await.assert_problem(StatusCode::FORBIDDEN, "reauthentication_failed");
-    phone
-        .start_passkey_registration("incorrect")
-        .await
-        .assert_problem(StatusCode::FORBIDDEN, "reauthentication_failed");
-}
-
-#[tokio::test]
-async fn eleventh_reauthentication_is_rate_limited() {
-    let app = TestApp::start().await;
-    let phone = app.create_user().await;
-    for _ in 0..10 {
-        change_password(&phone, "incorrect").await;
-    }
-
-    change_password(&phone, PASSWORD).await.assert_problem(StatusCode::TOO_MANY_REQUESTS, "rate_limited");
 }
 
 #[tokio::test]
