@@ -1,3 +1,4 @@
+import type { AccountApi } from '@/api/accountApi';
 import { createAuthorizer } from '@/api/authorizer';
 import { createBackendAccount, createTestBackend, createUniqueEmail } from '@/testing/testBackend';
 import { TEST_PASSWORD } from '../../accounts/createAccount';
@@ -16,6 +17,11 @@ async function createAccountWithTwoPhones() {
   });
   const otherApis = backend.createAuthorizedApis(createAuthorizer(backend.authApi, tokens));
   return { accountApi: apis.accountApi, otherAccountApi: otherApis.accountApi };
+}
+
+async function requestEmailChangeCode(accountApi: AccountApi, email: string) {
+  const { verificationId } = await accountApi.startEmailChange({ reauthentication, email });
+  return { verificationId, code: await backend.readCode(email) };
 }
 
 test('a sign-out ends only its own auth session', async () => {
@@ -60,11 +66,29 @@ test('a password change requires the current password', async () => {
 test('an address changes with the code that the new one receives', async () => {
   const { accountApi } = (await createBackendAccount(backend)).apis;
   const email = createUniqueEmail();
-  const { verificationId } = await accountApi.startEmailChange({ reauthentication, email });
 
-  await accountApi.confirmEmailChange({ verificationId, code: await backend.readCode(email) });
+  await accountApi.confirmEmailChange(await requestEmailChangeCode(accountApi, email));
 
   expect(await accountApi.getAccount()).toMatchObject({ email });
+});
+
+test('another account cannot confirm an address change', async () => {
+  const { accountApi } = (await createBackendAccount(backend)).apis;
+  const { accountApi: otherAccountApi } = (await createBackendAccount(backend)).apis;
+  const submission = await requestEmailChangeCode(accountApi, createUniqueEmail());
+
+  await expect(otherAccountApi.confirmEmailChange(submission)).rejects.toMatchObject({
+    code: 'code_expired',
+  });
+});
+
+test('a password change cancels a pending address change', async () => {
+  const { accountApi } = (await createBackendAccount(backend)).apis;
+  const submission = await requestEmailChangeCode(accountApi, createUniqueEmail());
+
+  await accountApi.changePassword({ reauthentication, newPassword });
+
+  await expect(accountApi.confirmEmailChange(submission)).rejects.toMatchObject({ code: 'code_expired' });
 });
 
 test('the export holds the address and the consent', async () => {

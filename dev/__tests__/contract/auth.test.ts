@@ -11,8 +11,7 @@ function signIn(email: string, password = TEST_PASSWORD) {
   return authApi.signIn({ ...client, email, password });
 }
 
-async function startSignUp() {
-  const email = createUniqueEmail();
+async function startSignUp(email = createUniqueEmail()) {
   const { verificationId } = await authApi.startSignUp({ ...client, email, password: TEST_PASSWORD });
   return { verificationId, code: await readCode(email), passkey: null };
 }
@@ -26,12 +25,21 @@ test('a code works once', async () => {
 
 test('a code expires after five wrong attempts', async () => {
   const confirmation = await startSignUp();
-  const wrongCode = confirmation.code === '000000' ? '000001' : '000000';
+  const incorrectCode = confirmation.code === '000000' ? '000001' : '000000';
   for (let attempt = 0; attempt < 5; attempt++) {
-    await expect(authApi.confirmSignUp({ ...confirmation, code: wrongCode })).rejects.toMatchObject({
+    await expect(authApi.confirmSignUp({ ...confirmation, code: incorrectCode })).rejects.toMatchObject({
       code: 'invalid_code',
     });
   }
+
+  await expect(authApi.confirmSignUp(confirmation)).rejects.toMatchObject({ code: 'code_expired' });
+});
+
+test('a pending sign-up expires when its address is taken', async () => {
+  const email = createUniqueEmail();
+  const confirmation = await startSignUp(email);
+
+  await authApi.confirmSignUp(await startSignUp(email));
 
   await expect(authApi.confirmSignUp(confirmation)).rejects.toMatchObject({ code: 'code_expired' });
 });
@@ -60,6 +68,14 @@ test('a sign-in ignores the case of the address', async () => {
   const { email, userId } = await createBackendAccount(backend);
 
   expect(await signIn(` ${email.toUpperCase()} `)).toMatchObject({ userId, email, isOnboarded: false });
+});
+
+test("a sign-in sets the language of the account's mail", async () => {
+  const { email, apis } = await createBackendAccount(backend);
+
+  await authApi.signIn({ ...client, email, password: TEST_PASSWORD, language: 'de' });
+
+  expect(await apis.accountApi.getAccount()).toMatchObject({ language: 'de' });
 });
 
 test('a sign-in reports an account with a profile as onboarded', async () => {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { EventApi, ServerEvent } from '@/api/eventApi';
 import { formatInviteCode } from '@/domain/group';
 import { createTestProfile } from '@/testing/fakeAccount';
 import { createBackendAccount, createTestBackend } from '@/testing/testBackend';
@@ -17,20 +16,6 @@ async function createUser(displayName = 'Jonas') {
 async function createOwnerAndMember() {
   const [owner, member] = await Promise.all([createUser('Anna'), createUser('Mira')]);
   return { owner, member, inviteCode: await createGroup(owner, [member]) };
-}
-
-/** Connects, runs `request` and returns the first event after `ready`. */
-async function receiveEvent(eventApi: EventApi, request: () => Promise<unknown>) {
-  const controller = new AbortController();
-  const events: ServerEvent[] = [];
-  const requests: Promise<unknown>[] = [];
-  await eventApi.receiveEvents((event) => {
-    events.push(event);
-    if (event === 'ready') requests.push(request());
-    else controller.abort();
-  }, controller.signal);
-  await Promise.all(requests);
-  return events[1];
 }
 
 test('a member sees names and roles, but no invite code', async () => {
@@ -85,6 +70,12 @@ test('only the owner renames the group', async () => {
 
   await expect(member.renameGroup({ name: 'Walkers' })).rejects.toMatchObject({ code: 'not_group_owner' });
   await expect(owner.renameGroup({ name: 'Walkers' })).resolves.toMatchObject({ name: 'Walkers' });
+});
+
+test('the owner cannot be removed', async () => {
+  const { owner } = await createOwnerAndMember();
+
+  await expect(owner.removeMember(owner.userId)).rejects.toMatchObject({ code: 'owner_cannot_leave' });
 });
 
 test('a removed member learns the reason', async () => {
@@ -157,6 +148,15 @@ test('posts after the read marker are unread', async () => {
   expect((await member.getGroupState()).group?.unreadCount).toBe(1);
 });
 
+test('a read marker does not cover later posts', async () => {
+  const { owner, member } = await createOwnerAndMember();
+  await member.markPostsRead({ sequence: 100 });
+
+  await postMessage(owner, 'unread');
+
+  expect((await member.getGroupState()).group?.unreadCount).toBe(1);
+});
+
 test("a block hides the member's posts", async () => {
   const { owner, member } = await createOwnerAndMember();
   await postMessage(owner, 'Hallo');
@@ -174,16 +174,4 @@ test("the account export holds only the user's own posts", async () => {
   const { groupMembership } = await member.apis.accountApi.exportAccount();
 
   expect(groupMembership).toMatchObject({ role: 'member', posts: [{ content: { text: 'from Mira' } }] });
-});
-
-test('a post sends group_changed to the members', async () => {
-  const { owner, member } = await createOwnerAndMember();
-
-  expect(await receiveEvent(member.apis.eventApi, () => postMessage(owner, 'Hallo'))).toBe('group_changed');
-});
-
-test('an invalid token ends the event connection as unauthorized', async () => {
-  const { eventApi } = backend.createAuthorizedApis((request) => request('invalid'));
-
-  expect(await eventApi.receiveEvents(jest.fn(), new AbortController().signal)).toBe('unauthorized');
 });

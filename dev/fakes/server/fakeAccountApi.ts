@@ -2,11 +2,12 @@ import type { AccountApi } from '@/api/accountApi';
 import { ApiError } from '@/api/apiError';
 import type { ApiTypes } from '@/api/apiTypes';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
-import { completeCredentialChange, parseField, startCeremony, storePasskey, verifyReauthentication } from './credentials';
+import { completeCredentialChange, startCeremony, storePasskey, verifyReauthentication } from './credentials';
 import { findUserByEmail, type FakeAuthSession, type FakeServer, type FakeUser } from './fakeServer';
 import type { SendAuthorizedFakeRequest } from './fakeTransport';
 import { endMembership, exportMembership } from './groups';
 import { deletePhotoObjects } from './records';
+import { parseField } from './requestChecks';
 import { listSessions } from './sessions';
 import { startVerification, verifyCode } from './verifications';
 
@@ -20,7 +21,13 @@ function listPasskeys(user: FakeUser): ApiTypes['PasskeySummary'][] {
 
 export function createFakeAccountApi(server: FakeServer, send: SendAuthorizedFakeRequest): AccountApi {
   function listAuthSessions(user: FakeUser, currentSession: FakeAuthSession): ApiTypes['AuthSession'][] {
-    return listSessions(server, user).map(({ id, deviceName, createdAt, lastUsedAt }) => ({ id, deviceName, createdAt, lastUsedAt, isCurrent: id === currentSession.id }));
+    return listSessions(server, user).map(({ id, deviceName, createdAt, lastUsedAt }) => ({
+      id,
+      deviceName,
+      createdAt,
+      lastUsedAt,
+      isCurrent: id === currentSession.id,
+    }));
   }
 
   return {
@@ -47,12 +54,17 @@ export function createFakeAccountApi(server: FakeServer, send: SendAuthorizedFak
       send((user) => {
         const email = parseField('email', emailSchema, body.email);
         verifyReauthentication(user, body.reauthentication);
-        return startVerification(server, email, { purpose: 'emailChange' }, !findUserByEmail(server, email));
+        return startVerification(
+          server,
+          email,
+          { purpose: 'emailChange', userId: user.userId },
+          !findUserByEmail(server, email),
+        );
       }),
     confirmEmailChange: (body) =>
       send((user, session) => {
-        const { email } = verifyCode(server, body, 'emailChange');
-        server.verifications.delete(body.verificationId);
+        const { email, userId } = verifyCode(server, body, 'emailChange');
+        if (userId !== user.userId || findUserByEmail(server, email)) throw new ApiError('code_expired');
         completeCredentialChange(server, user, session);
         user.email = email;
       }),

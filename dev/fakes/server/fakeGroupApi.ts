@@ -1,13 +1,27 @@
 import { ApiError } from '@/api/apiError';
 import type { Group, GroupApi, GroupPost } from '@/api/groupApi';
 import { createRequiredTextSchema } from '@/domain/fieldSchemas';
-import { INVITE_CODE_LENGTH, MAX_GROUP_NAME_LENGTH, MAX_GROUP_SIZE, MAX_MESSAGE_LENGTH, normalizeInviteCode } from '@/domain/group';
+import {
+  INVITE_CODE_LENGTH,
+  MAX_GROUP_NAME_LENGTH,
+  MAX_GROUP_SIZE,
+  MAX_MESSAGE_LENGTH,
+  normalizeInviteCode,
+} from '@/domain/group';
 import { fakeRandom } from '../random';
-import { parseField } from './credentials';
 import type { FakeMembership, FakeServer, FakeUser } from './fakeServer';
 import type { SendAuthorizedFakeRequest } from './fakeTransport';
-import { addMember, deleteMember, endMembership, getBlockKey, getMembership, listVisiblePosts, notifyMembers, toGroup } from './groups';
-import { requireConsent } from './records';
+import {
+  addMember,
+  deleteMember,
+  endMembership,
+  getBlockKey,
+  getMembership,
+  listVisiblePosts,
+  notifyMembers,
+  toGroup,
+} from './groups';
+import { parseField, requireConsent } from './requestChecks';
 
 const PAGE_SIZE = 50;
 const nameSchema = createRequiredTextSchema(MAX_GROUP_NAME_LENGTH);
@@ -17,7 +31,7 @@ function createInviteCode(): string {
   return fakeRandom.createId().slice(-INVITE_CODE_LENGTH).toUpperCase();
 }
 
-function requireAdmission(user: FakeUser, acceptsRules: boolean): void {
+function requireConsentAndRules(user: FakeUser, acceptsRules: boolean): void {
   requireConsent(user);
   if (!acceptsRules) throw new ApiError('invalid_field', { field: 'acceptsRules' });
 }
@@ -60,12 +74,15 @@ export function createFakeGroupApi(server: FakeServer, send: SendAuthorizedFakeR
     getGroupState: () =>
       send(({ userId }) => {
         const membership = server.memberships.get(userId);
-        return { group: membership ? toGroup(server, membership) : null, departureReason: server.departureReasons.get(userId) ?? null };
+        return {
+          group: membership ? toGroup(server, membership) : null,
+          departureReason: server.departureReasons.get(userId) ?? null,
+        };
       }),
     dismissDeparture: () => send(({ userId }) => void server.departureReasons.delete(userId)),
     createGroup: ({ name, acceptsRules }) =>
       send((user) => {
-        requireAdmission(user, acceptsRules);
+        requireConsentAndRules(user, acceptsRules);
         const group = {
           id: fakeRandom.createId(),
           name: parseField('name', nameSchema, name),
@@ -91,7 +108,7 @@ export function createFakeGroupApi(server: FakeServer, send: SendAuthorizedFakeR
       }),
     joinGroup: ({ inviteCode, acceptsRules }) =>
       send((user) => {
-        requireAdmission(user, acceptsRules);
+        requireConsentAndRules(user, acceptsRules);
         const code = normalizeInviteCode(inviteCode);
         const members = [...server.memberships.values()].filter(({ group }) => group.inviteCode === code);
         if (!members[0]) throw new ApiError('invalid_invite_code');
@@ -105,19 +122,28 @@ export function createFakeGroupApi(server: FakeServer, send: SendAuthorizedFakeR
       }),
     removeMember: (id) =>
       sendAsOwner((owner) => {
+        if (id === owner.userId) throw new ApiError('owner_cannot_leave');
         deleteMember(server, getOtherMember(owner, id), 'removed');
         owner.group.inviteCode = createInviteCode();
       }),
     blockMember: (id) =>
-      sendAsMember((membership) => void server.blocks.add(getBlockKey(membership.userId, getOtherMember(membership, id).userId))),
+      sendAsMember(
+        (membership) =>
+          void server.blocks.add(getBlockKey(membership.userId, getOtherMember(membership, id).userId)),
+      ),
     unblockMember: (id) =>
-      sendAsMember((membership) => void server.blocks.delete(getBlockKey(membership.userId, getOtherMember(membership, id).userId))),
+      sendAsMember(
+        (membership) =>
+          void server.blocks.delete(getBlockKey(membership.userId, getOtherMember(membership, id).userId)),
+      ),
     setSharing: ({ shareWeightPercent }) =>
       sendAsMember((membership) => {
         const { group, userId } = membership;
         membership.shareWeightPercent = shareWeightPercent;
         if (!shareWeightPercent) {
-          group.posts = group.posts.filter(({ authorId, content }) => authorId !== userId || content.kind !== 'milestone');
+          group.posts = group.posts.filter(
+            ({ authorId, content }) => authorId !== userId || content.kind !== 'milestone',
+          );
         }
         return publishGroup(membership);
       }),
@@ -133,7 +159,13 @@ export function createFakeGroupApi(server: FakeServer, send: SendAuthorizedFakeR
         if (existingPost) return existingPost;
         if (content.kind === 'milestone' && !shareWeightPercent) throw new ApiError('sharing_disabled');
         group.lastSequence += 1;
-        const post = { id, content, authorId: userId, sequence: group.lastSequence, createdAt: server.clock.now() };
+        const post = {
+          id,
+          content,
+          authorId: userId,
+          sequence: group.lastSequence,
+          createdAt: server.clock.now(),
+        };
         group.posts.push(post);
         notifyMembers(server, group);
         return post;
@@ -147,7 +179,8 @@ export function createFakeGroupApi(server: FakeServer, send: SendAuthorizedFakeR
     reportPost: (id) => sendAsMember((membership) => void server.reportedPosts.push(getPost(membership, id))),
     markPostsRead: ({ sequence }) =>
       sendAsMember((membership) => {
-        membership.lastReadSequence = Math.max(membership.lastReadSequence, sequence);
+        const clampedSequence = Math.min(sequence, membership.group.lastSequence);
+        membership.lastReadSequence = Math.max(membership.lastReadSequence, clampedSequence);
       }),
   };
 }

@@ -4,7 +4,8 @@ import { isJpeg } from '@/domain/photos';
 import { fakeRandom } from '../random';
 import type { FakeAuthSession, FakeServer, FakeUser } from './fakeServer';
 import type { SendAuthorizedFakeRequest } from './fakeTransport';
-import { deletePhotoObjects, findRecord, notifyDiaryListeners, requireConsent, storeRecord } from './records';
+import { deletePhotoObjects, findRecord, notifyDiaryListeners, storeRecord } from './records';
+import { requireConsent } from './requestChecks';
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
@@ -15,7 +16,12 @@ export function createFakePhotoApi(server: FakeServer, send: SendAuthorizedFakeR
     return object;
   }
 
-  function setRemoteKey(user: FakeUser, session: FakeAuthSession, photoId: string, remoteKey: string | null): void {
+  function setRemoteKey(
+    user: FakeUser,
+    session: FakeAuthSession,
+    photoId: string,
+    remoteKey: string | null,
+  ): void {
     const record = findRecord(user, 'photo', photoId);
     if (record?.data) storeRecord(user, { ...record, data: { ...record.data, remoteKey } });
     notifyDiaryListeners(server, session);
@@ -27,8 +33,10 @@ export function createFakePhotoApi(server: FakeServer, send: SendAuthorizedFakeR
         requireConsent(user);
         if (sizeBytes > MAX_PHOTO_BYTES) throw new ApiError('photo_too_large');
         if (!findRecord(user, 'photo', photoId)?.data) throw new ApiError('not_found');
-        const ownObjects = [...server.photoObjects.values()].filter(({ userId }) => userId === user.userId);
-        const totalBytes = ownObjects.reduce((total, { bytes }) => total + (bytes?.length ?? 0), sizeBytes);
+        const otherObjects = [...server.photoObjects.values()].filter(
+          (object) => object.userId === user.userId && object.photoId !== photoId,
+        );
+        const totalBytes = otherObjects.reduce((total, { bytes }) => total + (bytes?.length ?? 0), sizeBytes);
         if (totalBytes > server.photoQuotaBytes) throw new ApiError('photo_quota_exceeded');
         const key = fakeRandom.createId();
         server.photoObjects.set(key, { userId: user.userId, photoId, bytes: null });

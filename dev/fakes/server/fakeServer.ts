@@ -27,8 +27,8 @@ export interface FakeAuthSession extends Omit<ApiTypes['AuthSession'], 'isCurren
 
 export type PendingAction =
   | { purpose: 'signUp'; request: ApiTypes['SignUpRequest'] }
-  | { purpose: 'passwordReset' }
-  | { purpose: 'emailChange' };
+  | { purpose: 'passwordReset'; userId: string | null }
+  | { purpose: 'emailChange'; userId: string };
 
 export interface FakeVerification extends FakeMail {
   action: PendingAction;
@@ -64,6 +64,8 @@ export interface FakeServer {
   /** By key. `bytes` is null until the upload completes. */
   photoObjects: Map<string, { userId: string; photoId: string; bytes: Uint8Array | null }>;
   photoQuotaBytes: number;
+  /** Per account, including tombstones. */
+  maxDiaryRowCount: number;
   /** Oldest first. */
   sentMails: FakeMail[];
   mailListeners: Set<(mail: FakeMail) => void>;
@@ -89,6 +91,7 @@ export function createFakeServer(clock: Clock): FakeServer {
     failedSignInCounts: new Map(),
     photoObjects: new Map(),
     photoQuotaBytes: 1024 ** 3,
+    maxDiaryRowCount: 250_000,
     sentMails: [],
     mailListeners: new Set(),
     connections: new Set(),

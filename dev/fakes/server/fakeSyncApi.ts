@@ -6,13 +6,14 @@ import { DAY_MS, MINUTE_MS, toTimestamp } from '@/domain/dates';
 import { ENTITY_SCHEMAS } from '@/domain/entityNames';
 import { calculateAgeMs, type FakeServer, type FakeUser } from './fakeServer';
 import type { SendAuthorizedFakeRequest } from './fakeTransport';
-import { deletePhotoObjects, findRecord, getRecordKey, notifyDiaryListeners, requireConsent, storeRecord } from './records';
+import { deletePhotoObjects, findRecord, getRecordKey, notifyDiaryListeners, storeRecord } from './records';
+import { requireConsent } from './requestChecks';
 
 type PushResult = ApiTypes['PushResult'];
 
 const PAGE_SIZE = 1000;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
-const MAX_ENTRY_LEAD_MS = 2 * DAY_MS;
+const FUTURE_TOLERANCE_MS = 2 * DAY_MS;
 const ENTRY_TIME_FIELDS = ['measuredAt', 'injectedAt', 'takenAt', 'date'];
 
 function findInvalidField(server: FakeServer, { entity, data }: SyncRecord): string | undefined {
@@ -20,7 +21,8 @@ function findInvalidField(server: FakeServer, { entity, data }: SyncRecord): str
   const { issues } = v.safeParse(ENTITY_SCHEMAS[entity], data);
   if (issues) return String(issues[0].path?.[0].key);
   return Object.entries(data).find(
-    ([field, value]) => ENTRY_TIME_FIELDS.includes(field) && calculateAgeMs(server, value as string) < -MAX_ENTRY_LEAD_MS,
+    ([field, value]) =>
+      ENTRY_TIME_FIELDS.includes(field) && calculateAgeMs(server, value as string) < -FUTURE_TOLERANCE_MS,
   )?.[0];
 }
 
@@ -29,10 +31,16 @@ function applyChange(server: FakeServer, user: FakeUser, change: SyncRecord): Pu
   if (field) return { status: 'rejected', code: 'invalid_field', field };
 
   const record = findRecord(user, change.entity, change.id);
+  if (!record && user.records.size >= server.maxDiaryRowCount) {
+    return change.data ? { status: 'rejected', code: 'diary_full', field: null } : { status: 'applied' };
+  }
   if (record?.deletionReason === 'moved_to_device') return { status: 'stale', record };
   if (record && record.updatedAt >= change.updatedAt) return { status: 'stale', record };
   if (calculateAgeMs(server, change.updatedAt) < -MAX_CLOCK_SKEW_MS) {
-    const updatedAtMs = Math.max(Date.parse(server.clock.now()), record ? Date.parse(record.updatedAt) + 1 : 0);
+    const updatedAtMs = Math.max(
+      Date.parse(server.clock.now()),
+      record ? Date.parse(record.updatedAt) + 1 : 0,
+    );
     return { status: 'clock_skew', updatedAt: toTimestamp(updatedAtMs) };
   }
 
@@ -65,7 +73,9 @@ export function createFakeSyncApi(server: FakeServer, send: SendAuthorizedFakeRe
 
     pullRecords: (cursor) =>
       send((user) => {
-        const entries = [...user.records.values()].filter(({ sequenceNumber }) => sequenceNumber > Number(cursor));
+        const entries = [...user.records.values()].filter(
+          ({ sequenceNumber }) => sequenceNumber > Number(cursor),
+        );
         const page = entries.slice(0, PAGE_SIZE);
         return {
           records: page.map(({ record }) => record),

@@ -5,7 +5,9 @@ import type { FakeAuthSession, FakeServer, FakeUser } from './fakeServer';
 import { authenticateToken } from './sessions';
 
 export type SendFakeRequest = <Result>(handler: () => Result) => Promise<Result>;
-export type SendAuthorizedFakeRequest = <Result>(handler: (user: FakeUser, session: FakeAuthSession) => Result) => Promise<Result>;
+export type SendAuthorizedFakeRequest = <Result>(
+  handler: (user: FakeUser, session: FakeAuthSession) => Result,
+) => Promise<Result>;
 
 export function createFakeSender(isOnline: () => boolean): SendFakeRequest {
   return (handler) =>
@@ -15,7 +17,11 @@ export function createFakeSender(isOnline: () => boolean): SendFakeRequest {
     });
 }
 
-export function createAuthorizedFakeSender(server: FakeServer, send: SendFakeRequest, authorize: Authorize): SendAuthorizedFakeRequest {
+export function createAuthorizedFakeSender(
+  server: FakeServer,
+  send: SendFakeRequest,
+  authorize: Authorize,
+): SendAuthorizedFakeRequest {
   return (handler) =>
     authorize((accessToken) =>
       send(() => {

@@ -28,15 +28,31 @@ export function notifyMembers(server: FakeServer, group: FakeGroup): void {
   }
 }
 
-export function addMember(server: FakeServer, group: FakeGroup, userId: string, role: Group['role']): FakeMembership {
+export function addMember(
+  server: FakeServer,
+  group: FakeGroup,
+  userId: string,
+  role: Group['role'],
+): FakeMembership {
   if (server.memberships.has(userId)) throw new ApiError('already_in_group');
-  const membership = { group, userId, role, shareWeightPercent: false, lastReadSequence: group.lastSequence, joinedAt: server.clock.now() };
+  const membership = {
+    group,
+    userId,
+    role,
+    shareWeightPercent: false,
+    lastReadSequence: group.lastSequence,
+    joinedAt: server.clock.now(),
+  };
   server.memberships.set(userId, membership);
   server.departureReasons.delete(userId);
   return membership;
 }
 
-export function deleteMember(server: FakeServer, { group, userId }: FakeMembership, reason?: ApiTypes['DepartureReason']): void {
+export function deleteMember(
+  server: FakeServer,
+  { group, userId }: FakeMembership,
+  reason?: ApiTypes['DepartureReason'],
+): void {
   notifyMembers(server, group);
   server.memberships.delete(userId);
   group.posts = group.posts.filter(({ authorId }) => authorId !== userId);
@@ -55,7 +71,8 @@ export function endMembership(server: FakeServer, userId: string): void {
 
 export function toGroup(server: FakeServer, viewer: FakeMembership): Group {
   const { group, role, shareWeightPercent } = viewer;
-  const isUnread = (post: GroupPost): boolean => post.sequence > viewer.lastReadSequence && post.authorId !== viewer.userId;
+  const isUnread = (post: GroupPost): boolean =>
+    post.sequence > viewer.lastReadSequence && post.authorId !== viewer.userId;
   return {
     id: group.id,
     name: group.name,

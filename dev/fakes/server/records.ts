@@ -1,4 +1,3 @@
-import { ApiError } from '@/api/apiError';
 import type { SyncRecord } from '@/api/syncApi';
 import type { EntityName } from '@/domain/entityNames';
 import type { FakeAuthSession, FakeServer, FakeUser } from './fakeServer';
@@ -7,8 +6,13 @@ export function getRecordKey(entity: EntityName, id: string): string {
   return `${entity} ${id}`;
 }
 
-export function findRecord<Entity extends EntityName>(user: FakeUser, entity: Entity, id: string): Extract<SyncRecord, { entity: Entity }> | undefined {
-  return user.records.get(getRecordKey(entity, id))?.record as Extract<SyncRecord, { entity: Entity }> | undefined;
+export function findRecord<Entity extends EntityName>(
+  user: FakeUser,
+  entity: Entity,
+  id: string,
+): Extract<SyncRecord, { entity: Entity }> | undefined {
+  return user.records.get(getRecordKey(entity, id))?.record as
+    Extract<SyncRecord, { entity: Entity }> | undefined;
 }
 
 export function storeRecord(user: FakeUser, record: SyncRecord): void {
@@ -23,10 +27,6 @@ export function notifyDiaryListeners(server: FakeServer, session: FakeAuthSessio
     const isOtherPhone = connection.session.userId === session.userId && connection.session !== session;
     if (isOtherPhone) connection.sendEvent('diary_changed');
   }
-}
-
-export function requireConsent(user: FakeUser): void {
-  if (!user.consent) throw new ApiError('consent_required');
 }
 
 /** Deletes the objects of one photo, or of all the user's photos. */

@@ -19,7 +19,14 @@ function issueTokens(server: FakeServer, session: FakeAuthSession): ApiTypes['To
 export function createSession(server: FakeServer, user: FakeUser, deviceName: string): SignInResult {
   const { userId, email } = user;
   const now = server.clock.now();
-  const session = { id: fakeRandom.createId(), userId, deviceName, createdAt: now, lastUsedAt: now, lastUsedRefreshToken: null };
+  const session = {
+    id: fakeRandom.createId(),
+    userId,
+    deviceName,
+    createdAt: now,
+    lastUsedAt: now,
+    lastUsedRefreshToken: null,
+  };
   server.sessions.set(session.id, session);
   const isOnboarded = findRecord(user, 'profile', userId) !== undefined;
   return { userId, email, isOnboarded, tokens: issueTokens(server, session) };
@@ -38,7 +45,10 @@ export function rotateTokens(server: FakeServer, refreshToken: string): ApiTypes
   return issueTokens(server, session);
 }
 
-export function authenticateToken(server: FakeServer, accessToken: string): { user: FakeUser; session: FakeAuthSession } {
+export function authenticateToken(
+  server: FakeServer,
+  accessToken: string,
+): { user: FakeUser; session: FakeAuthSession } {
   const token = server.accessTokens.get(accessToken);
   if (!token) throw new ApiError('invalid_access_token');
   const user = server.users.get(token.userId);

@@ -20,10 +20,21 @@ export function readLatestCode(server: FakeServer, email: string): string {
 }
 
 /** Unless `isPossible`, the mail has no code. The response is the same, so it reveals no account. */
-export function startVerification(server: FakeServer, to: string, action: PendingAction, isPossible: boolean): ApiTypes['Verification'] {
+export function startVerification(
+  server: FakeServer,
+  to: string,
+  action: PendingAction,
+  isPossible: boolean,
+): ApiTypes['Verification'] {
   const verificationId = fakeRandom.createId();
   const code = isPossible ? Math.random().toFixed(CODE_LENGTH).slice(-CODE_LENGTH) : null;
-  server.verifications.set(verificationId, { to, code, action, failedAttemptCount: 0, createdAt: server.clock.now() });
+  server.verifications.set(verificationId, {
+    to,
+    code,
+    action,
+    failedAttemptCount: 0,
+    createdAt: server.clock.now(),
+  });
   sendMail(server, { to, code });
   return { verificationId };
 }
