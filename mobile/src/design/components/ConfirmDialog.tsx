@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../tokens';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { ModalOverlay } from './ModalOverlay';
+import { TitledMessage } from './TitledMessage';
 
 export interface ConfirmOptions {
   title: string;
@@ -39,12 +39,7 @@ export function ConfirmDialog({
         <ScrollView testID="dialog" bounces={false} contentContainerStyle={styles.content}>
           <Column gap="sm" align="center">
             {icon && <IconTile icon={icon} accent={destructive ? 'error' : 'primary'} size={52} />}
-            <AppText role="heading" variant="cardTitle" align="center">
-              {title}
-            </AppText>
-            <AppText color="secondaryText" align="center">
-              {message}
-            </AppText>
+            <TitledMessage title={title} message={message} />
           </Column>
           <Column gap="xs">
             <Button

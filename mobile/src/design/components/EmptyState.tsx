@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Accent } from '../theme';
 import { spacing } from '../tokens';
-import { AppText } from './AppText';
 import { Illustration } from './Illustration';
 import { Column } from './Layout';
+import { TitledMessage } from './TitledMessage';
 
 interface Props {
   title: string;
@@ -22,16 +22,9 @@ export function EmptyState({ title, message, icon, accent, illustration, childre
   return (
     <Column align="center" justify="center" gap="lg" style={styles.container}>
       {icon ? <Illustration icon={icon} accent={accent} /> : illustration}
-      <Column gap="sm" style={styles.content}>
-        <AppText role="heading" variant="cardTitle" align="center">
-          {title}
-        </AppText>
-        <AppText color="secondaryText" align="center">
-          {message}
-        </AppText>
-      </Column>
+      <TitledMessage title={title} message={message} />
       {children !== undefined && (
-        <Column gap="sm" style={styles.content}>
+        <Column gap="sm" style={styles.actions}>
           {children}
         </Column>
       )}
@@ -41,5 +34,5 @@ export function EmptyState({ title, message, icon, accent, illustration, childre
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  content: { maxWidth: '100%' },
+  actions: { maxWidth: '100%' },
 });

@@ -13,22 +13,24 @@ interface Props {
   onPress: () => void;
   icon?: LucideIcon;
   accent?: Accent;
+  variant?: 'tinted' | 'plain';
 }
 
-/** A small tinted button beside a title or in a row. */
+/** A small button beside a title or in a row. */
 export function PillButton({
   label,
   accessibilityLabel,
   onPress,
   icon: Icon,
   accent = 'primary',
+  variant = 'tinted',
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       label={accessibilityLabel ?? label}
       onPress={onPress}
-      style={[styles.pill, { backgroundColor: colors[`${accent}Tint`] }]}
+      style={[styles.pill, variant === 'tinted' && { backgroundColor: colors[`${accent}Tint`] }]}
     >
       {Icon && <Icon size={16} color={colors[accent]} />}
       <AppText variant="label" color={accent}>

@@ -4,6 +4,7 @@ import { createStylesHook, useTheme } from '../theme';
 import { CONTROL_HEIGHT, fonts, radii, spacing, textStyles } from '../tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { Column, Row } from './Layout';
 import { LengthCounter } from './LengthCounter';
 
@@ -34,9 +35,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
-      <AppText aria-hidden variant="captionStrong" color="secondaryText">
-        {label}
-      </AppText>
+      <FieldLabel text={label} />
       <Row
         style={[styles.frame, isFocused && styles.focusedFrame, error !== undefined && styles.invalidFrame]}
       >

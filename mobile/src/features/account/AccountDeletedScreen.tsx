@@ -2,11 +2,11 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/design/components/Button';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useSignOut } from '@/queries/auth';
 import { useGoBack } from '../navigation/useGoBack';
 import { ExportFirstRow } from './ExportFirstRow';
-import { FormIntro } from './FormIntro';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { useDiaryRemoval } from './useDiaryRemoval';
 
@@ -35,7 +35,7 @@ export function AccountDeletedScreen(): ReactNode {
         </>
       }
     >
-      <FormIntro
+      <ScreenIntro
         icon={UserRoundX}
         title={t('deletedElsewhere.title')}
         message={t('deletedElsewhere.message')}

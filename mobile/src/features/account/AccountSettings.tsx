@@ -1,7 +1,5 @@
 import { useRouter } from 'expo-router';
-import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/design/components/ListCard';
@@ -28,26 +26,5 @@ export function AccountSettings(): ReactNode {
         <SyncRow />
       </ListCard>
     </Section>
-  );
-}
-
-/** The last card of Settings. */
-export function AccountExitSettings(): ReactNode {
-  const { t } = useTranslation('account');
-  const router = useRouter();
-  return (
-    <ListCard>
-      <ListRow
-        icon={LogOut}
-        title={t('signOut.action')}
-        onPress={() => router.navigate('/account/sign-out')}
-      />
-      <ListRow
-        icon={UserRoundX}
-        accent="error"
-        title={t('deletion.title')}
-        onPress={() => router.navigate('/account/delete')}
-      />
-    </ListCard>
   );
 }

@@ -8,7 +8,7 @@ import { emailSchema, reauthenticationSchema } from '@/domain/credentials';
 import { useConfirmEmailChange, useStartEmailChange } from '@/queries/credentials';
 import { useGoBack } from '../navigation/useGoBack';
 import { CodeStep } from './CodeStep';
-import { EmailField } from './CredentialFields';
+import { EmailField } from './EmailField';
 import { INITIAL_REAUTHENTICATION, ReauthenticatedForm } from './ReauthenticatedForm';
 import { useVerification } from './useVerification';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { newPasswordSchema, reauthenticationSchema } from '@/domain/credentials';
 import { useChangePassword, useCredentials } from '@/queries/credentials';
-import { PasswordField } from './CredentialFields';
+import { PasswordField } from './PasswordField';
 import { INITIAL_REAUTHENTICATION, ReauthenticatedForm } from './ReauthenticatedForm';
 
 const passwordChangeSchema = v.object({

@@ -1,18 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/apiError';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { FieldError } from '@/design/components/FieldError';
 import { Footnote } from '@/design/components/Footnote';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useToast } from '@/design/components/ToastProvider';
 import { CODE_LENGTH } from '@/domain/credentials';
 import { CodeInput } from './CodeInput';
-import { FormIntro } from './FormIntro';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { useExclusiveRequest } from './useExclusiveRequest';
 import type { PendingVerification } from './useVerification';
@@ -59,7 +58,7 @@ export function CodeStep({ email, submitCode, resendCode, cancel }: PendingVerif
       onBack={cancel}
       footer={<Button label={t('code.confirm')} loading={submission.isPending} onPress={confirmCode} />}
     >
-      <FormIntro icon={MailCheck} title={t('code.title')} message={t('code.message', { email })} />
+      <ScreenIntro icon={MailCheck} title={t('code.title')} message={t('code.message', { email })} />
       <Card>
         <CodeInput
           label={t('code.label')}

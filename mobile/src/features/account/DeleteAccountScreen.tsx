@@ -1,18 +1,17 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/apiError';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { TextField } from '@/design/components/TextField';
 import { useDeleteAccount } from '@/queries/auth';
 import { useGoBack } from '../navigation/useGoBack';
 import { ExportFirstRow } from './ExportFirstRow';
-import { FormIntro } from './FormIntro';
 import { useExclusiveRequest } from './useExclusiveRequest';
 
 /** The same in every language. */
@@ -45,7 +44,7 @@ export function DeleteAccountScreen(): ReactNode {
         </>
       }
     >
-      <FormIntro
+      <ScreenIntro
         icon={UserRoundX}
         accent="error"
         title={t('deletion.title')}

@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { useConfirmPasswordReset, useStartPasswordReset } from '@/queries/auth';
 import { AuthFormScreen } from './AuthFormScreen';
-import { EmailField, PasswordField } from './CredentialFields';
-import { FormIntro } from './FormIntro';
+import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
 import { useExclusiveRequest } from './useExclusiveRequest';
 import { useVerification } from './useVerification';
 
@@ -38,7 +39,7 @@ export function PasswordResetScreen(): ReactNode {
       onSubmit={submitForm}
       pendingVerification={pending}
     >
-      <FormIntro icon={KeyRound} title={t('passwordReset.title')} message={t('passwordReset.message')} />
+      <ScreenIntro icon={KeyRound} title={t('passwordReset.title')} message={t('passwordReset.message')} />
       <Card>
         <EmailField
           control={control}

@@ -1,8 +1,6 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import type { ReactNode } from 'react';
-import { useEffect } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, useFormContext, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
@@ -10,9 +8,9 @@ import { Section } from '@/design/components/Section';
 import { useToast } from '@/design/components/ToastProvider';
 import type { ReauthenticationChoice } from '@/domain/credentials';
 import { useCredentials } from '@/queries/credentials';
-import type { ActionResult } from '../forms/FormScreen';
-import { FormScreen } from '../forms/FormScreen';
-import { MethodField, PasswordField } from './CredentialFields';
+import { FormScreen, type ActionResult } from '../forms/FormScreen';
+import { MethodField } from './MethodField';
+import { PasswordField } from './PasswordField';
 import { isCancellation, useDescribeRequestError } from './useDescribeRequestError';
 
 interface Values {

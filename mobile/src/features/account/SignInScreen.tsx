@@ -8,12 +8,13 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { currentPasswordSchema, emailSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useSignIn, useSignInWithPasskey } from '@/queries/auth';
 import { AuthFormScreen } from './AuthFormScreen';
-import { EmailField, PasswordField } from './CredentialFields';
-import { FormIntro } from './FormIntro';
+import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
 import { useExclusiveRequest } from './useExclusiveRequest';
 
 const signInSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
@@ -38,7 +39,7 @@ export function SignInScreen(): ReactNode {
       error={error}
       onSubmit={submitForm}
     >
-      <FormIntro icon={BookOpen} title={t('signIn.title')} message={t('signIn.message')} />
+      <ScreenIntro icon={BookOpen} title={t('signIn.title')} message={t('signIn.message')} />
       <Card>
         <EmailField
           control={control}

@@ -1,17 +1,16 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { ListCard } from '@/design/components/ListCard';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { SwitchRow } from '@/design/components/SwitchRow';
 import { useSignOut } from '@/queries/auth';
 import { useSyncStatus, useUnsyncedData } from '@/queries/sync';
 import { useGoBack } from '../navigation/useGoBack';
 import { AccountDeletedScreen } from './AccountDeletedScreen';
-import { FormIntro } from './FormIntro';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { useDiaryRemoval } from './useDiaryRemoval';
 
@@ -47,7 +46,7 @@ export function SignOutScreen(): ReactNode {
         </>
       }
     >
-      <FormIntro icon={LogOut} title={t('signOut.title')} message={t('signOut.message')} />
+      <ScreenIntro icon={LogOut} title={t('signOut.title')} message={t('signOut.message')} />
       <ListCard>
         <SwitchRow
           title={t('signOut.removeDiary')}

@@ -7,13 +7,15 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Card } from '@/design/components/Card';
 import { ListRow } from '@/design/components/ListRow';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useConfirmSignUp, useStartSignUp } from '@/queries/auth';
 import { LegalLinks } from '../legal/LegalLinks';
 import { AuthFormScreen } from './AuthFormScreen';
-import { EmailField, MethodField, PasswordField } from './CredentialFields';
-import { FormIntro } from './FormIntro';
+import { EmailField } from './EmailField';
+import { MethodField } from './MethodField';
+import { PasswordField } from './PasswordField';
 import { useExclusiveRequest } from './useExclusiveRequest';
 import { useVerification } from './useVerification';
 
@@ -55,7 +57,7 @@ export function SignUpScreen(): ReactNode {
       onSubmit={submitForm}
       pendingVerification={pending}
     >
-      <FormIntro icon={UserRoundPlus} title={t('signUp.title')} message={t('signUp.message')} />
+      <ScreenIntro icon={UserRoundPlus} title={t('signUp.title')} message={t('signUp.message')} />
       <Card gap="lg">
         <EmailField
           control={control}

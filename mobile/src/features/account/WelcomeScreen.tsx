@@ -16,10 +16,10 @@ import { IconTile } from '@/design/components/IconTile';
 import { Column, Row } from '@/design/components/Layout';
 import { createStylesHook } from '@/design/theme';
 import { spacing } from '@/design/tokens';
+import { useIsShortScreen } from '@/design/useIsShortScreen';
 import { useAccountState } from '@/providers/account';
 import { useLocalDiaries } from '@/queries/localDiaries';
 import { LegalLinks } from '../legal/LegalLinks';
-import { useIsShortScreen } from './useIsShortScreen';
 import { WelcomeHills } from './WelcomeHills';
 
 const BENEFITS = [

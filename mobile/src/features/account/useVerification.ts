@@ -16,20 +16,20 @@ interface Verification<Values> {
 
 /** Keeps a form's `Values` in memory while its e-mailed code is outstanding, so no password enters a route. */
 export function useVerification<Values extends { email: string }>(
-  start: (values: Values) => Promise<ApiTypes['Verification']>,
-  confirm: (input: Values & ApiTypes['CodeSubmission']) => Promise<void>,
+  startVerification: (values: Values) => Promise<ApiTypes['Verification']>,
+  confirmCode: (input: Values & ApiTypes['CodeSubmission']) => Promise<void>,
 ): Verification<Values> {
   const [request, setRequest] = useState<(Values & ApiTypes['Verification']) | null>(null);
 
   async function requestCode(values: Values): Promise<void> {
-    setRequest({ ...values, ...(await start(values)) });
+    setRequest({ ...values, ...(await startVerification(values)) });
   }
 
   return {
     requestCode,
     pending: request && {
       email: request.email,
-      submitCode: (code) => confirm({ ...request, code }),
+      submitCode: (code) => confirmCode({ ...request, code }),
       resendCode: () => requestCode(request),
       cancel: () => setRequest(null),
     },

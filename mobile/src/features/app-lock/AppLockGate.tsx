@@ -1,35 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MINUTE_MS } from '@/domain/dates';
 import { useServices } from '@/providers/services';
 import { useIsAppLockEnabled } from '@/queries/appLock';
 import { LockScreen } from './LockScreen';
-
-/** Pickers and share sheets also send the app to the background, so it does not lock at once. */
-const LOCK_TIMEOUT_MS = MINUTE_MS;
-
-function useLockTimeout(onTimeout: () => void): void {
-  const { appLifecycle, clock } = useServices();
-  const handleTimeout = useEffectEvent(onTimeout);
-
-  useEffect(() => {
-    let backgroundedAtMs: number | null = null;
-    const removeBackgroundListener = appLifecycle.addListener('background', () => {
-      backgroundedAtMs = Date.parse(clock.now());
-    });
-    const removeForegroundListener = appLifecycle.addListener('foreground', () => {
-      const elapsedMs = backgroundedAtMs === null ? 0 : Date.parse(clock.now()) - backgroundedAtMs;
-      backgroundedAtMs = null;
-      // A negative duration means that the clock was set back.
-      if (elapsedMs >= LOCK_TIMEOUT_MS || elapsedMs < 0) handleTimeout();
-    });
-    return () => {
-      removeBackgroundListener();
-      removeForegroundListener();
-    };
-  }, [appLifecycle, clock]);
-}
+import { useLockTimeout } from './useLockTimeout';
 
 /** Covers `children` while the app is locked. They stay mounted, so an open form keeps its text. */
 export function AppLockGate({ children }: PropsWithChildren): ReactNode {

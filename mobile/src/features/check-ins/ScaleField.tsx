@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { FieldError } from '@/design/components/FieldError';
 import { Column, Row } from '@/design/components/Layout';
 import { Touchable } from '@/design/components/Touchable';
-import { createStylesHook, useTheme, type ColorName } from '@/design/theme';
+import { useTheme, type ColorName } from '@/design/theme';
 import { CONTROL_HEIGHT, radii } from '@/design/tokens';
 import { SCALE_LEVELS, type ScaleLevel } from '@/domain/entities';
 import { useServices } from '@/providers/services';
@@ -21,7 +22,6 @@ export function ScaleField({
   name: 'mood' | 'energy';
 }): ReactNode {
   const { t } = useTranslation('checkIns');
-  const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = useServices();
   const {
@@ -84,7 +84,7 @@ export function ScaleField({
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   level: {
     flex: 1,
     height: CONTROL_HEIGHT,
@@ -92,4 +92,4 @@ const useStyles = createStylesHook(() => ({
     justifyContent: 'center',
     borderRadius: radii.md,
   },
-}));
+});

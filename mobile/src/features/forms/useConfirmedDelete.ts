@@ -9,7 +9,8 @@ interface DeleteRequest {
   title: string;
   message: string;
   deleteEntry: () => Promise<unknown>;
-  restoreEntry: () => Promise<unknown>;
+  /** Without it, the toast offers no Undo. */
+  restoreEntry?: () => Promise<unknown>;
 }
 
 /** Returns a function that asks, deletes, and then offers Undo. */
@@ -36,7 +37,7 @@ export function useConfirmedDelete(): (request: DeleteRequest) => Promise<Action
     }
     showToast({
       message: t('deleted'),
-      action: { label: t('undo'), onPress: () => void restoreEntry().catch(showWriteError) },
+      action: restoreEntry && { label: t('undo'), onPress: () => void restoreEntry().catch(showWriteError) },
     });
     return 'completed';
   };

@@ -1,6 +1,6 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,13 +9,14 @@ import { IconButton } from '@/design/components/IconButton';
 import { Column } from '@/design/components/Layout';
 import { Screen } from '@/design/components/Screen';
 import { spacing } from '@/design/tokens';
-import { useGroupMutation, useGroupPosts } from '@/queries/group';
+import { useGroupPosts } from '@/queries/group';
 import { Composer } from './Composer';
 import { GroupErrorBanner } from './GroupErrorBanner';
 import { GroupFeed } from './GroupFeed';
 import { MembersCard } from './MembersCard';
 import { MilestoneOffer } from './MilestoneOffer';
 import { useMilestone } from './useMilestone';
+import { useReadMarker } from './useReadMarker';
 
 /** The Group tab of a member. */
 export function GroupConversation({
@@ -58,15 +59,6 @@ export function GroupConversation({
       </Screen>
     </KeyboardAvoidingView>
   );
-}
-
-/** Marks the posts up to `sequence` as read while the tab is on screen. */
-function useReadMarker(sequence: number | undefined): void {
-  const isFocused = useIsFocused();
-  const { mutate } = useGroupMutation();
-  useEffect(() => {
-    if (isFocused && sequence !== undefined) mutate((groupApi) => groupApi.markPostsRead({ sequence }));
-  }, [isFocused, mutate, sequence]);
 }
 
 const styles = StyleSheet.create({

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { GroupState } from '@/api/groupApi';
-import { AppText } from '@/design/components/AppText';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { Illustration } from '@/design/components/Illustration';
 import { Column } from '@/design/components/Layout';
 import { ListCard } from '@/design/components/ListCard';
 import { ListRow } from '@/design/components/ListRow';
+import { TitledMessage } from '@/design/components/TitledMessage';
 import { spacing } from '@/design/tokens';
 import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import { MAX_GROUP_SIZE } from '@/domain/group';
@@ -37,12 +37,7 @@ export function GroupIntro({ departureReason }: Pick<GroupState, 'departureReaso
       )}
       <Column gap="md" justify="center" style={styles.summary}>
         {!departureReason && !isCompact && <Illustration icon={Users} />}
-        <AppText role="heading" variant="cardTitle" align="center">
-          {t('intro.title')}
-        </AppText>
-        <AppText color="secondaryText" align="center">
-          {t('intro.message', { maxCount: MAX_GROUP_SIZE })}
-        </AppText>
+        <TitledMessage title={t('intro.title')} message={t('intro.message', { maxCount: MAX_GROUP_SIZE })} />
       </Column>
       <ListCard>
         <ListRow icon={Eye} title={t('intro.visibleTitle')} subtitle={t('intro.visible')} />

@@ -5,13 +5,11 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler } from 'react-native';
 import { AppText } from '@/design/components/AppText';
-import { IconTile } from '@/design/components/IconTile';
-import { Column } from '@/design/components/Layout';
 import { ProgressBar } from '@/design/components/ProgressBar';
+import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
-import { spacing } from '@/design/tokens';
 
 export const STEP_NAMES = ['consent', 'profile', 'medication', 'reminder'] as const;
 export type StepName = (typeof STEP_NAMES)[number];
@@ -59,18 +57,8 @@ export function OnboardingStep({ name, onBack, footer, children }: Props): React
       footer={footer}
     >
       <ProgressBar label={progressText} progress={stepNumber / STEP_NAMES.length} />
-      <Column gap="sm" style={styles.introduction}>
-        <IconTile {...STEP_ICONS[name]} size={52} />
-        <AppText role="heading" variant="screenTitle">
-          {t(`${name}.title`)}
-        </AppText>
-        <AppText color="secondaryText">{t(`${name}.message`)}</AppText>
-      </Column>
+      <ScreenIntro {...STEP_ICONS[name]} title={t(`${name}.title`)} message={t(`${name}.message`)} />
       {children}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-});

@@ -1,25 +1,19 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Weight from 'lucide-react-native/icons/weight';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/design/components/AppText';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/design/components/Badge';
 import { EmptyState } from '@/design/components/EmptyState';
 import { Row } from '@/design/components/Layout';
 import { QueryState } from '@/design/components/QueryState';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
-import { Touchable } from '@/design/components/Touchable';
-import { createStylesHook } from '@/design/theme';
-import { radii, spacing } from '@/design/tokens';
-import type { Photo } from '@/domain/photos';
-import { getPhotoFileName } from '@/domain/photos';
-import { toLocalDate } from '@/domain/timeZones';
-import { useLocale } from '@/providers/LocaleProvider';
-import { useNearestWeightEntry, usePhotos } from '@/queries/photos';
-import { useProfile } from '@/queries/profile';
+import { radii } from '@/design/tokens';
+import { getPhotoFileName, type Photo } from '@/domain/photos';
+import { usePhotos } from '@/queries/photos';
 import { useGoBack } from '../navigation/useGoBack';
+import { CompareSideTab } from './CompareSideTab';
 import { CompareSlider } from './CompareSlider';
 import { PhotoFrame } from './PhotoFrame';
 import { PhotoImage } from './PhotoImage';
@@ -31,40 +25,6 @@ const SIDES = ['left', 'right'] as const;
 const LAYOUTS = ['sideBySide', 'slider'] as const;
 type Side = (typeof SIDES)[number];
 
-interface SideTabProps {
-  side: Side;
-  photo: Photo;
-  isActive: boolean;
-  onPress: () => void;
-}
-
-/** Names one side's photo, and makes the strip below choose for that side. */
-function SideTab({ side, photo, isActive, onPress }: SideTabProps): ReactNode {
-  const { t } = useTranslation('photos');
-  const styles = useStyles();
-  const { formatDate, formatWeight, timeZone } = useLocale();
-  const { weightUnit } = useProfile();
-  const { data: weightEntry } = useNearestWeightEntry(photo.takenAt);
-  const date = formatDate(toLocalDate(photo.takenAt, timeZone), 'shortDayMonthYear');
-  const weight = weightEntry ? formatWeight(weightEntry.weightKg, weightUnit) : t('compare.noWeight');
-  return (
-    <Touchable
-      role="tab"
-      label={`${t(`compare.${side}`)}, ${date}, ${weight}`}
-      aria-selected={isActive}
-      onPress={onPress}
-      style={[styles.sideTab, isActive && styles.activeSideTab]}
-    >
-      <AppText variant="label" align="center">
-        {date}
-      </AppText>
-      <AppText variant="caption" color="secondaryText" align="center">
-        {weight}
-      </AppText>
-    </Touchable>
-  );
-}
-
 /** `photos` is oldest first. */
 function PhotoComparison({
   photos,
@@ -74,7 +34,6 @@ function PhotoComparison({
   defaultPhotos: Record<Side, Photo>;
 }): ReactNode {
   const { t } = useTranslation('photos');
-  const styles = useStyles();
   const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('sideBySide');
   const [activeSide, setActiveSide] = useState<Side>('left');
   const [fileNames, setFileNames] = useState<Partial<Record<Side, string>>>({});
@@ -107,7 +66,7 @@ function PhotoComparison({
       )}
       <Row role="tablist" gap="sm" align="stretch">
         {SIDES.map((side) => (
-          <SideTab
+          <CompareSideTab
             key={side}
             side={side}
             photo={getPhoto(side)}
@@ -152,15 +111,4 @@ export function CompareScreen(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  sideFrame: { flex: 1, aspectRatio: 9 / 17, borderRadius: radii.card },
-  sideTab: {
-    flex: 1,
-    padding: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
-  },
-  activeSideTab: { borderColor: colors.primary },
-}));
+const styles = StyleSheet.create({ sideFrame: { flex: 1, aspectRatio: 9 / 17, borderRadius: radii.card } });

@@ -5,8 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,8 +19,7 @@ import { Screen } from '@/design/components/Screen';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { ThemeContext, themes } from '@/design/theme';
 import { spacing } from '@/design/tokens';
-import type { Photo } from '@/domain/photos';
-import { getPhotoFileName } from '@/domain/photos';
+import { getPhotoFileName, type Photo } from '@/domain/photos';
 import { toLocalDate } from '@/domain/timeZones';
 import { formatRecentDate } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
@@ -33,7 +31,7 @@ import { useConfirmedPhotoDelete } from './useConfirmedPhotoDelete';
 
 interface Selection {
   fileName: string;
-  /** Used once the selected photo is deleted, so that the next one takes its place. */
+  /** Used once the selected photo is deleted, so that the next one takes its index. */
   index: number;
 }
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
+import { FieldLabel } from '@/design/components/FieldLabel';
 import { Column } from '@/design/components/Layout';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
 import type { ProfileData } from '@/domain/entities';
@@ -73,9 +73,7 @@ export function ProfileFields({ form }: { form: ProfileFormHandle }): ReactNode 
         autoComplete="given-name"
       />
       <Column gap="xs">
-        <AppText aria-hidden variant="captionStrong" color="secondaryText">
-          {t('unit')}
-        </AppText>
+        <FieldLabel text={t('unit')} />
         <SegmentedControl
           label={t('unit')}
           options={WEIGHT_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}

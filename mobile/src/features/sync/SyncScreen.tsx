@@ -24,9 +24,9 @@ import { useGoBack } from '../navigation/useGoBack';
 import { RejectedChangeCard } from './RejectedChangeCard';
 import { useSyncSummary } from './useSyncSummary';
 
-function FigureRow({ label, value }: { label: string; value: string | number }): ReactNode {
+function ValueRow({ label, value }: { label: string; value: string | number }): ReactNode {
   return (
-    <Row accessible gap="sm" justify="space-between" style={styles.figureRow}>
+    <Row accessible gap="sm" justify="space-between" style={styles.valueRow}>
       <AppText>{label}</AppText>
       <AppText variant="bodyStrong" tabular>
         {value}
@@ -74,12 +74,12 @@ export function SyncScreen(): ReactNode {
       <QueryState query={useSyncOverview()}>
         {({ lastSyncedAt, waitingCount, pendingUploadCount }) => (
           <ListCard>
-            <FigureRow
+            <ValueRow
               label={t('lastSync')}
               value={lastSyncedAt ? formatSyncTime(lastSyncedAt) : t('never')}
             />
-            <FigureRow label={t('waitingChanges')} value={waitingCount} />
-            <FigureRow label={t('waitingUploads')} value={pendingUploadCount} />
+            <ValueRow label={t('waitingChanges')} value={waitingCount} />
+            <ValueRow label={t('waitingUploads')} value={pendingUploadCount} />
           </ListCard>
         )}
       </QueryState>
@@ -95,4 +95,4 @@ export function SyncScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figureRow: { paddingVertical: spacing.lg } });
+const styles = StyleSheet.create({ valueRow: { paddingVertical: spacing.lg } });

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/design/components/AppText';
-import { IconTile } from '@/design/components/IconTile';
-import { Column } from '@/design/components/Layout';
-import type { Accent } from '@/design/theme';
-import { spacing } from '@/design/tokens';
-import { useIsShortScreen } from './useIsShortScreen';
+import type { Accent } from '../theme';
+import { spacing } from '../tokens';
+import { useIsShortScreen } from '../useIsShortScreen';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
 
 interface Props {
   icon: LucideIcon;
@@ -15,7 +15,8 @@ interface Props {
   message: string;
 }
 
-export function FormIntro({ icon, accent, title, message }: Props): ReactNode {
+/** The large title and the explanation at the top of a screen that has one task. */
+export function ScreenIntro({ icon, accent, title, message }: Props): ReactNode {
   const isShortScreen = useIsShortScreen();
   return (
     <Column gap="md" style={styles.intro}>
