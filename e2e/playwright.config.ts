@@ -5,6 +5,7 @@ import {
   getReadinessUrl,
 } from '@etappe/dev/scripts/devServer';
 import { API_URL, APP_URL, findChromium } from './support/environment';
+import { LARGE_TEXT_OPTIONS } from './support/largeText';
 
 const LOCALES = ['de-DE', 'en-GB'];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -62,6 +63,11 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },
     ...screenshotProjects,
+    {
+      name: 'screenshots-de-light-390-large-text',
+      testMatch: 'screenshots.spec.ts',
+      use: { locale: 'de-DE', deviceScaleFactor: 2, ...LARGE_TEXT_OPTIONS },
+    },
   ],
   webServer: webServers,
 });

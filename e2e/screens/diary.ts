@@ -36,6 +36,11 @@ export const diaryScenarios: Scenarios = {
     await phone.openTab(t('diarySections.checkIns'));
     await expect(page.getByText(t('checkIns:addForDay'))).toBeVisible();
     await capture(phone, 'check-ins-empty');
+
+    await phone.openTab(t('diarySections.weight'));
+    await phone.press(t('weight:empty.action'));
+    await expect(page.getByRole('slider')).toBeVisible();
+    await capture(phone, 'weight-form-first');
   },
 
   async 'diary of six months'({ openPhone, t, language, capture }) {
@@ -50,10 +55,17 @@ export const diaryScenarios: Scenarios = {
     await page.getByRole('img', { name: /kg/ }).click();
     await expect(page.getByTestId('chart-tooltip')).toBeVisible();
     await capture(phone, 'weight');
+    await page.getByTestId('month-list').getByRole('button').first().click();
+    await phone.press(t('delete'));
+    await expect(page.getByText(t('weight:deleteTitle'))).toBeVisible();
+    await capture(phone, 'weight-delete');
+    await phone.pressInDialog(t('cancel'));
+    await phone.press(t('close'));
 
     await phone.openTab(t('diarySections.injections'));
     await expect(page.getByText(t('injections:dosePeriods.title'))).toBeVisible();
     await capture(phone, 'injections');
+    await phone.press(t('injections:dosePeriods.showEarlier'));
     await phone.scrollTo(t('injections:dosePeriods.title'));
     await capture(phone, 'injections-doses');
 
@@ -62,6 +74,8 @@ export const diaryScenarios: Scenarios = {
     await capture(phone, 'check-ins');
     await phone.scrollTo(t('checkIns:levelChart.title'));
     await capture(phone, 'check-ins-overview');
+    await phone.scrollTo(t('checkIns:grid.title'));
+    await capture(phone, 'check-ins-symptoms');
 
     await phone.press(t('newEntry.title'));
     await capture(phone, 'home-add-sheet');
@@ -173,6 +187,9 @@ export const diaryScenarios: Scenarios = {
     await phone.press(t('retry'));
     await expect(page.getByRole('progressbar')).toBeVisible();
     await capture(phone, 'weight-loading');
+    await phone.openTab(t('tabs.practice'));
+    await expect(page.getByRole('heading', { name: t('tabs.practice') })).toBeVisible();
+    await capture(phone, 'practice-loading');
 
     await phone.launch();
     await phone.openTab(t('tabs.diary'));
@@ -187,8 +204,12 @@ export const diaryScenarios: Scenarios = {
     await phone.press(t('home:settings'));
     await expect(phone.page.getByText(t('settings:profile.summary'))).toBeVisible();
     await capture(phone, 'settings');
-    await phone.scrollTo(t('settings:data.title'));
+    await phone.scrollTo(t('settings:display'));
     await capture(phone, 'settings-data');
+    await phone.scrollTo(t('account:settingsTitle'));
+    await capture(phone, 'settings-account');
+    await phone.page.getByText(/^Etappe \d/).scrollIntoViewIfNeeded();
+    await capture(phone, 'settings-legal');
     await phone.press(new RegExp(t('settings:profile.summary')));
     await expect(phone.page.getByRole('textbox')).toHaveCount(2);
     await capture(phone, 'settings-profile');

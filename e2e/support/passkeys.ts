@@ -1,10 +1,9 @@
 import type { Phone } from './phone';
 
 /** Gives `phone` an authenticator that stores passkeys and confirms every prompt. */
-export async function addVirtualAuthenticator({ page }: Phone) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('WebAuthn.enable');
-  await session.send('WebAuthn.addVirtualAuthenticator', {
+export async function addVirtualAuthenticator({ devToolsSession }: Phone) {
+  await devToolsSession.send('WebAuthn.enable');
+  await devToolsSession.send('WebAuthn.addVirtualAuthenticator', {
     options: {
       protocol: 'ctap2',
       transport: 'internal',

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/design/components/ListCard';
@@ -11,7 +11,7 @@ export function ExportFirstRow(): ReactNode {
   return (
     <ListCard>
       <ListRow
-        icon={Download}
+        icon={Share}
         title={t('deletion.exportFirst')}
         subtitle={t('deletion.exportHint')}
         onPress={() => router.navigate('/export')}

@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -19,6 +20,7 @@ const resetSchema = v.object({ email: emailSchema, newPassword: newPasswordSchem
 
 export function PasswordResetScreen(): ReactNode {
   const { t } = useTranslation('account');
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { runRequest, error } = useExclusiveRequest();
   const startReset = useStartPasswordReset();
   const { requestCode, pending } = useVerification<v.InferOutput<typeof resetSchema>>(
@@ -27,7 +29,7 @@ export function PasswordResetScreen(): ReactNode {
   );
   const { control, handleSubmit, setFocus } = useForm({
     resolver: valibotResolver(resetSchema),
-    defaultValues: { email: '', newPassword: '' },
+    defaultValues: { email, newPassword: '' },
   });
   const submitForm = (): void => runRequest(handleSubmit(requestCode));
 

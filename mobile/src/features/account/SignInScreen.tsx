@@ -26,7 +26,7 @@ export function SignInScreen(): ReactNode {
   const { runRequest, error } = useExclusiveRequest();
   const signIn = useSignIn();
   const signInWithPasskey = useSignInWithPasskey();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: valibotResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -57,7 +57,9 @@ export function SignInScreen(): ReactNode {
         <Button
           label={t('signIn.forgotPassword')}
           variant="text"
-          onPress={() => router.navigate('/reset-password')}
+          onPress={() =>
+            router.navigate({ pathname: '/reset-password', params: { email: getValues('email') } })
+          }
         />
       </Card>
       {passkeys.isSupported && (

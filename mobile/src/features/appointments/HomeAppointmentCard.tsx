@@ -7,6 +7,7 @@ import { PressableCard } from '@/design/components/Card';
 import { Chevron } from '@/design/components/Chevron';
 import { ListRow } from '@/design/components/ListRow';
 import { spacing } from '@/design/tokens';
+import { addDays } from '@/domain/dates';
 import type { Appointment } from '@/domain/entities';
 import { toLocalDate } from '@/domain/timeZones';
 import { formatRecentDate } from '@/i18n/relativeDates';
@@ -24,7 +25,9 @@ export function HomeAppointmentCard(): ReactNode {
 
   function formatTitle({ scheduledAt }: Appointment): string {
     const date = toLocalDate(scheduledAt, locale.timeZone);
-    if (date === locale.today) return t('home.today', { time: locale.formatTime(scheduledAt) });
+    const time = locale.formatTime(scheduledAt);
+    if (date === locale.today) return t('home.today', { time });
+    if (date === addDays(locale.today, 1)) return t('home.tomorrow', { time });
     return t('home.onDate', { date: formatRecentDate(date, 'dayMonth', locale) });
   }
 

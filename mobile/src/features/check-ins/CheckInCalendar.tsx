@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
 import { IconButton } from '@/design/components/IconButton';
@@ -28,12 +28,14 @@ export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSele
   const { today, firstWeekday, formatDate } = useLocale();
   const isNarrow = useCardContentWidth() < DAYS_PER_WEEK * MIN_TARGET_SIZE;
   const monthStart = getMonthStart(selectedDate);
+  const monthName = formatDate(monthStart, 'monthYear');
   const weeks = listCalendarWeeks(monthStart, firstWeekday);
   const fullWeek = (weeks[1] ?? []).filter((date) => date !== null);
 
   function moveMonth(monthCount: number): void {
     const date = addMonths(selectedDate, monthCount);
     onSelect(date < today ? date : today);
+    AccessibilityInfo.announceForAccessibility(formatDate(date, 'monthYear'));
   }
 
   return (
@@ -47,7 +49,7 @@ export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSele
           onPress={() => moveMonth(-1)}
         />
         <AppText role="heading" variant="bodyStrong" align="center">
-          {formatDate(monthStart, 'monthYear')}
+          {monthName}
         </AppText>
         <IconButton
           label={t('nextMonth')}
@@ -71,7 +73,8 @@ export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSele
           </Column>
         ))}
       </Row>
-      <Column>
+      <Column role="radiogroup" aria-label={monthName}>
+        {' '}
         {weeks.map((week, weekIndex) => (
           <Row key={weekIndex}>
             {week.map((date, dayIndex) => (

@@ -12,22 +12,29 @@ import { Touchable } from '@/design/components/Touchable';
 import { useTheme } from '@/design/theme';
 import { MIN_TARGET_SIZE, spacing } from '@/design/tokens';
 import { SEVERITIES, SYMPTOM_CODES, type Severity, type SymptomCode } from '@/domain/entities';
+import { useServices } from '@/providers/services';
 import type { CheckInControl } from './checkInFormSchema';
 
 export function SymptomsField({ control }: { control: CheckInControl }): ReactNode {
   const { t } = useTranslation('checkIns');
   const { colors } = useTheme();
+  const { haptics } = useServices();
   const {
     field: { value: symptoms, onChange },
   } = useController({ control, name: 'symptoms' });
   const unselectedCodes = SYMPTOM_CODES.filter((code) => !symptoms.some((symptom) => symptom.code === code));
   const severityOptions = SEVERITIES.map((value) => ({ value, label: t(`severities.${value}`) }));
 
-  const addSymptom = (code: SymptomCode): void => onChange([...symptoms, { code, severity: 'mild' }]);
+  function changeSymptoms(nextSymptoms: typeof symptoms): void {
+    haptics.playSelection();
+    onChange(nextSymptoms);
+  }
+
+  const addSymptom = (code: SymptomCode): void => changeSymptoms([...symptoms, { code, severity: 'mild' }]);
   const removeSymptom = (code: SymptomCode): void =>
-    onChange(symptoms.filter((symptom) => symptom.code !== code));
+    changeSymptoms(symptoms.filter((symptom) => symptom.code !== code));
   const setSeverity = (code: SymptomCode, severity: Severity): void =>
-    onChange(symptoms.map((symptom) => (symptom.code === code ? { code, severity } : symptom)));
+    changeSymptoms(symptoms.map((symptom) => (symptom.code === code ? { code, severity } : symptom)));
 
   return (
     <Card>

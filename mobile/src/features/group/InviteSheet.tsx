@@ -10,6 +10,7 @@ import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { useConfirm } from '@/design/components/ConfirmProvider';
 import { Sheet } from '@/design/components/Sheet';
+import { useToast } from '@/design/components/ToastProvider';
 import { spacing } from '@/design/tokens';
 import { formatInviteCode, MAX_GROUP_SIZE } from '@/domain/group';
 import { useServices } from '@/providers/services';
@@ -20,10 +21,17 @@ export function InviteSheet({ group, onClose }: { group: Group; onClose: () => v
   const { t } = useTranslation('group', { keyPrefix: 'invite' });
   const { shareText } = useServices();
   const confirm = useConfirm();
+  const showToast = useToast();
   const describeError = useDescribeGroupError();
   const { mutate, isPending, error } = useGroupMutation();
   if (group.inviteCode === null) return null;
   const code = formatInviteCode(group.inviteCode);
+
+  function shareCode(): void {
+    // On iOS the system's share sheet would open behind this one.
+    onClose();
+    shareText(t('message', { code })).catch(() => showToast({ message: t('shareFailed') }));
+  }
 
   async function regenerateCode(): Promise<void> {
     const isConfirmed = await confirm({
@@ -47,7 +55,7 @@ export function InviteSheet({ group, onClose }: { group: Group; onClose: () => v
       </Card>
       {group.members.length >= MAX_GROUP_SIZE && <Banner message={t('full')} />}
       {error && <Banner accent="error" message={describeError(error)} />}
-      <Button label={t('share')} icon={Share} onPress={() => void shareText(t('message', { code }))} />
+      <Button label={t('share')} icon={Share} onPress={shareCode} />
       <Button
         variant="text"
         label={t('regenerate.label')}

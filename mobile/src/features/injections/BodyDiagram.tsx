@@ -13,32 +13,26 @@ import type { InjectionSite } from '@/domain/entities';
 import { findLastUsedSite, type SiteUsage } from '@/domain/siteRotation';
 import { joinLabels } from '@/i18n/joinLabels';
 import { BodySilhouette } from './BodySilhouette';
+import { SITE_MARKERS, type SiteMarker } from './siteMarkers';
 import { useSiteAge } from './useSiteAge';
 
 interface Props {
   usage: SiteUsage;
-  /** Makes the sites selectable. */
-  selection?: { site: InjectionSite | null; onSelect: (site: InjectionSite) => void };
+  selectedSite: InjectionSite | null;
+  onSelect: (site: InjectionSite) => void;
 }
 
-/** `offsetX` is the marker's distance from the silhouette's centre line. */
-const REGIONS = [
-  { name: 'upperArm', centerY: 116, offsetX: 60, left: 'upper_arm_left', right: 'upper_arm_right' },
-  { name: 'abdomen', centerY: 174, offsetX: 25, left: 'abdomen_left', right: 'abdomen_right' },
-  { name: 'thigh', centerY: 254, offsetX: 30, left: 'thigh_left', right: 'thigh_right' },
-] as const;
 const SIDES = ['left', 'right'] as const;
 const TARGET_HEIGHT = 56;
 const MARKER_SIZE = 36;
 
-/** Drawn as in a mirror: the user's left is on the left. Each target spans its marker and its label. */
-export function BodyDiagram({ usage, selection }: Props): ReactNode {
+export function BodyDiagram(props: Props): ReactNode {
   const { t } = useTranslation('injections');
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   return (
     <View
-      role={selection ? 'radiogroup' : 'group'}
+      role="radiogroup"
       aria-label={t('site')}
       style={[styles.diagram, isCompact && styles.compactDiagram]}
     >
@@ -50,67 +44,62 @@ export function BodyDiagram({ usage, selection }: Props): ReactNode {
           </AppText>
         ))}
       </Row>
-      {REGIONS.flatMap((region) =>
-        SIDES.map((side) => (
-          <SiteTarget key={region[side]} region={region} side={side} usage={usage} selection={selection} />
-        )),
-      )}
+      {SITE_MARKERS.map((marker) => (
+        <SiteTarget key={marker.site} {...marker} {...props} />
+      ))}
     </View>
   );
 }
 
+/** Spans the marker and its label. */
 function SiteTarget({
+  site,
   region,
   side,
+  x,
+  y,
   usage,
-  selection,
-}: Props & { region: (typeof REGIONS)[number]; side: (typeof SIDES)[number] }): ReactNode {
+  selectedSite,
+  onSelect,
+}: Props & SiteMarker): ReactNode {
   const { t } = useTranslation('injections');
   const styles = useStyles();
   const { colors } = useTheme();
-  const site = region[side];
   const age = useSiteAge(usage, site);
-  const isSelected = selection?.site === site;
+  const isSelected = selectedSite === site;
   const isLastUsed = findLastUsedSite(usage) === site;
-  const label = joinLabels([t(`sites.${site}`), age.sentence], ', ');
+  const innerSide = side === 'left' ? 'right' : 'left';
   const textProps = { variant: 'small', align: side, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE } as const;
-  const targetStyle = [styles.target, styles[side], { top: region.centerY - TARGET_HEIGHT / 2 }];
-  const markerPosition = { [side === 'left' ? 'right' : 'left']: region.offsetX - MARKER_SIZE / 2 };
 
-  const content = (
-    <>
-      <View style={[styles.marker, isSelected && styles.selectedMarker, markerPosition]}>
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={joinLabels([t(`sites.${site}`), age.sentence], ', ')}
+      onPress={() => onSelect(site)}
+      style={[styles.target, styles[side], { top: y - TARGET_HEIGHT / 2 }]}
+    >
+      <View
+        style={[
+          styles.marker,
+          isSelected && styles.selectedMarker,
+          { [innerSide]: Math.abs(x) - MARKER_SIZE / 2 },
+        ]}
+      >
         {isSelected ? (
           <Check size={20} strokeWidth={3} color={colors.onAccent} />
         ) : (
           isLastUsed && <History size={18} color={colors.injection} />
         )}
       </View>
-      <View style={{ [side === 'left' ? 'marginRight' : 'marginLeft']: region.offsetX + MARKER_SIZE / 2 }}>
+      <View style={[styles.label, styles[side], { [innerSide]: Math.abs(x) + MARKER_SIZE / 2 }]}>
         <AppText {...textProps} numberOfLines={1} adjustsFontSizeToFit>
-          {t(`diagram.regions.${region.name}`)}
+          {t(`diagram.regions.${region}`)}
         </AppText>
         <AppText {...textProps} color="secondaryText">
           {isLastUsed ? t('diagram.lastSite') : age.caption}
         </AppText>
       </View>
-    </>
-  );
-  if (!selection)
-    return (
-      <View accessible role="img" aria-label={label} style={targetStyle}>
-        {content}
-      </View>
-    );
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      label={label}
-      onPress={() => selection.onSelect(site)}
-      style={targetStyle}
-    >
-      {content}
     </Touchable>
   );
 }
@@ -120,6 +109,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   compactDiagram: { marginHorizontal: -spacing.sm },
   sideLabels: { position: 'absolute', top: 22, left: 0, right: 0 },
   target: { position: 'absolute', width: '50%', height: TARGET_HEIGHT, justifyContent: 'center' },
+  label: { position: 'absolute' },
   left: { left: 0 },
   right: { right: 0 },
   marker: {

@@ -14,7 +14,7 @@ import { formatRecentDate } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useProfile } from '@/queries/profile';
 
-const INITIAL_PERIOD_COUNT = 5;
+const INITIAL_PERIOD_COUNT = 2;
 const PERIODS_PER_PAGE = 20;
 
 export function DoseTimeline({ periods }: { periods: DosePeriod[] }): ReactNode {

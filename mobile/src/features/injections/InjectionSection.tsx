@@ -26,7 +26,7 @@ export function InjectionSection(): ReactNode {
         <MonthList
           entries={injections}
           getTimestamp={(injection) => injection.injectedAt}
-          header={<InjectionOverview />}
+          header={<InjectionOverview injections={injections} />}
           onEndReached={() => void listQuery.fetchNextPage({ cancelRefetch: false })}
           renderEntry={(injection) => (
             <EntryRow

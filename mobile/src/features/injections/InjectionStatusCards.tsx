@@ -10,20 +10,21 @@ import { Chevron } from '@/design/components/Chevron';
 import { Column, Row } from '@/design/components/Layout';
 import { ListCard } from '@/design/components/ListCard';
 import { ListRow } from '@/design/components/ListRow';
-import { DAYS_PER_WEEK } from '@/domain/calendarMonth';
-import { countDaysBetween } from '@/domain/dates';
-import {
-  getInjectionStatus,
-  type InjectionStatus,
-  type MedicationSchedule,
-} from '@/domain/injectionSchedule';
+import type { InjectionLog } from '@/domain/entities';
+import { getInjectionStatus, type MedicationSchedule } from '@/domain/injectionSchedule';
 import { joinLabels } from '@/i18n/joinLabels';
-import { formatRelativeDay } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
 import { IntervalRing } from './IntervalRing';
+import { useInjectionStatusText } from './useInjectionStatusText';
 
-/** One card per active medication. A tap opens the filled-in injection form. */
-export function InjectionStatusCards({ schedules }: { schedules: MedicationSchedule[] }): ReactNode {
+interface Props {
+  schedules: MedicationSchedule[];
+  /** Newest first. Without them, the card of an injection that was logged today leads to the list. */
+  injections?: InjectionLog[];
+}
+
+/** One card per active medication. A tap opens the filled-in form, or the injection that was logged today. */
+export function InjectionStatusCards({ schedules, injections }: Props): ReactNode {
   const { t } = useTranslation('injections');
   const router = useRouter();
   if (schedules.length === 0) {
@@ -42,24 +43,39 @@ export function InjectionStatusCards({ schedules }: { schedules: MedicationSched
   return (
     <Column gap="md">
       {schedules.map((schedule) => (
-        <InjectionStatusCard key={schedule.medication.id} schedule={schedule} />
+        <InjectionStatusCard
+          key={schedule.medication.id}
+          schedule={schedule}
+          latestInjection={injections?.find(({ medicationId }) => medicationId === schedule.medication.id)}
+        />
       ))}
     </Column>
   );
 }
 
-function InjectionStatusCard({ schedule }: { schedule: MedicationSchedule }): ReactNode {
+function InjectionStatusCard({
+  schedule,
+  latestInjection,
+}: {
+  schedule: MedicationSchedule;
+  latestInjection: InjectionLog | undefined;
+}): ReactNode {
   const router = useRouter();
   const { today, timeZone } = useLocale();
   const { id, name, defaultDose, intervalDays } = schedule.medication;
   const status = getInjectionStatus(schedule, today, timeZone);
-  const { caption, title } = useStatusText(status);
+  const { caption, title } = useInjectionStatusText(status);
   const medicationText = joinLabels([name, defaultDose]);
+
+  function openInjection(): void {
+    if (status.kind !== 'loggedToday')
+      router.navigate({ pathname: '/injections/new', params: { medicationId: id } });
+    else if (latestInjection) router.navigate(`/injections/${latestInjection.id}`);
+    else router.navigate({ pathname: '/diary', params: { section: 'injections' } });
+  }
+
   return (
-    <PressableCard
-      label={joinLabels([caption, title, medicationText], ', ')}
-      onPress={() => router.navigate({ pathname: '/injections/new', params: { medicationId: id } })}
-    >
+    <PressableCard label={joinLabels([caption, title, medicationText], ', ')} onPress={openInjection}>
       <Row gap="md">
         <IntervalRing
           icon={status.kind === 'loggedToday' ? Check : Syringe}
@@ -79,34 +95,4 @@ function InjectionStatusCard({ schedule }: { schedule: MedicationSchedule }): Re
       </Row>
     </PressableCard>
   );
-}
-
-function useStatusText(status: InjectionStatus): { caption: string; title: string } {
-  const { t } = useTranslation('injections', { keyPrefix: 'status' });
-  const { t: translateCommon } = useTranslation();
-  const { today, formatDate } = useLocale();
-  if (status.kind === 'none') return { caption: t('noneCaption'), title: t('none') };
-
-  const when = formatRelativeDay(status.dueDate, today, translateCommon);
-  switch (status.kind) {
-    case 'loggedToday':
-      return {
-        caption: t('loggedTodayCaption', { date: formatDate(status.dueDate, 'weekdayDayMonth') }),
-        title: t('loggedToday'),
-      };
-    case 'dueToday':
-      return { caption: t('next'), title: t('dueToday') };
-    case 'overdue':
-      return { caption: t('overdueCaption'), title: t('overdue', { when }) };
-    case 'upcoming': {
-      const isWithinWeek = countDaysBetween(today, status.dueDate) < DAYS_PER_WEEK;
-      return {
-        caption: t('next'),
-        title: t('upcoming', {
-          day: formatDate(status.dueDate, isWithinWeek ? 'weekday' : 'shortDayMonth'),
-          when,
-        }),
-      };
-    }
-  }
 }

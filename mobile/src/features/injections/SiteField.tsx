@@ -41,7 +41,7 @@ export function SiteField({ form, usage }: { form: InjectionFormHandle; usage: S
         </Column>
         {isSuggested && <Badge accent="injection" label={t('diagram.suggestion')} />}
       </Row>
-      <BodyDiagram usage={usage} selection={{ site, onSelect: selectSite }} />
+      <BodyDiagram usage={usage} selectedSite={site} onSelect={selectSite} />
     </Card>
   );
 }

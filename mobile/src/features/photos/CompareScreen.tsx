@@ -1,9 +1,12 @@
+import { useRouter } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Camera from 'lucide-react-native/icons/camera';
 import Weight from 'lucide-react-native/icons/weight';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/design/components/Badge';
+import { Button } from '@/design/components/Button';
 import { EmptyState } from '@/design/components/EmptyState';
 import { Row } from '@/design/components/Layout';
 import { QueryState } from '@/design/components/QueryState';
@@ -88,6 +91,7 @@ function PhotoComparison({
 
 export function CompareScreen(): ReactNode {
   const { t } = useTranslation('photos');
+  const router = useRouter();
 
   function renderComparison(newestFirstPhotos: Photo[]): ReactNode {
     const left = newestFirstPhotos.at(-1);
@@ -98,7 +102,9 @@ export function CompareScreen(): ReactNode {
           illustration={<PhotosIllustration />}
           title={t('compare.emptyTitle')}
           message={t('compare.needsTwo')}
-        />
+        >
+          <Button label={t('newTitle')} icon={Camera} onPress={() => router.navigate('/photos/new')} />
+        </EmptyState>
       );
     }
     return <PhotoComparison photos={[...newestFirstPhotos].reverse()} defaultPhotos={{ left, right }} />;

@@ -14,6 +14,11 @@ import { useDiscardChange } from '@/queries/sync';
 import { useWriteErrorToast } from '../forms/useWriteErrorToast';
 import { describeChange } from './describeChange';
 
+function getReasonKey({ rejectionCode }: PendingChange): 'invalidField' | 'diaryFull' | 'malformed' {
+  if (rejectionCode === 'invalid_field') return 'invalidField';
+  return rejectionCode === 'diary_full' ? 'diaryFull' : 'malformed';
+}
+
 export function RejectedChangeCard({ change }: { change: PendingChange }): ReactNode {
   const { t } = useTranslation(['sync', 'common']);
   const router = useRouter();
@@ -38,7 +43,7 @@ export function RejectedChangeCard({ change }: { change: PendingChange }): React
         <AppText variant="bodyStrong">{t(`entities.${change.entity}`)}</AppText>
         <AppText numberOfLines={2}>{description?.summary ?? t('common:deleted')}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {t(change.rejectionCode === 'invalid_field' ? 'rejected.invalidField' : 'rejected.malformed')}
+          {t(`rejected.${getReasonKey(change)}`)}
         </AppText>
       </Column>
       <Row gap="sm" wrap>

@@ -71,7 +71,7 @@ export const accountCatalog: Catalog['account'] = {
     title: 'Tagebuch von diesem Gerät entfernen?',
     confirm: 'Entfernen',
     loss: 'Dabei geht verloren, was es nur hier gibt: {{losses}}.',
-    noLoss: 'Es gibt keine ungesendeten Änderungen und keine Fotos nur auf diesem Gerät.',
+    noLoss: 'Es geht nichts verloren: Alle Einträge und Fotos sind auch in deinem Konto.',
     unknownLoss:
       'Dieses Tagebuch lässt sich gerade nicht lesen. Ungesendete Änderungen und Fotos, die nur auf diesem Gerät sind, gehen verloren.',
     changeCount_one: '{{count}} ungesendete Änderung',
@@ -95,7 +95,7 @@ export const accountCatalog: Catalog['account'] = {
     retryFailed:
       'Es klappt noch immer nicht. Starte dein Handy neu und such nach einem Update, aber deinstalliere die App nicht. Wir helfen dir unter {{email}}.',
   },
-  security: { title: 'Anmeldung und Sicherheit', unavailable: 'Dafür braucht es den Server' },
+  security: { title: 'Anmeldung und Sicherheit', unavailable: 'Gerade nicht erreichbar' },
   reauthentication: {
     title: 'Bestätige, dass du es bist',
     passkeyHint: 'Dein Handy fragt im nächsten Schritt nach deinem Passkey.',
@@ -160,10 +160,10 @@ export const accountCatalog: Catalog['account'] = {
     invalid_response:
       'Keine Verbindung zu unserem Server. Hat dieses WLAN eine Anmeldeseite, öffne sie zuerst.',
     service_unavailable: 'Der Server hat gerade ein Problem. Bitte versuch es gleich noch einmal.',
-    upgrade_required: 'Diese Version der App ist zu alt für den Server. Bitte aktualisiere sie.',
+    upgrade_required: 'Diese Version wird nicht mehr unterstützt. Bitte aktualisiere die App.',
     account_deleted: 'Dieses Konto wurde gelöscht.',
     invalid_credentials: 'Die E-Mail-Adresse oder das Passwort stimmt nicht.',
-    invalid_email: 'An diese Adresse können wir nicht schreiben. Bitte prüfe sie.',
+    invalid_email: 'An diese Adresse können wir keine E-Mail senden. Bitte prüfe sie.',
     invalid_code: 'Der Code stimmt nicht. Bitte schau in die neueste E-Mail.',
     code_expired: 'Dieser Code gilt nicht mehr. Bitte fordere einen neuen an.',
     invalid_passkey: 'Dieser Passkey gehört zu keinem Konto, oder die Anfrage ist abgelaufen.',

@@ -47,15 +47,14 @@ export const checkInsCatalog: Catalog['checkIns'] = {
   calendar: { previousMonth: 'Voriger Monat', nextMonth: 'Nächster Monat', injection: 'Injektion' },
   levelChart: {
     title: 'Stimmung und Energie',
-    notEnoughData: 'Der Verlauf erscheint, sobald der Monat zwei Check-ins hat.',
+    notEnoughData: 'Der Verlauf erscheint, sobald es in diesem Monat zwei Check-ins gibt.',
     summary: '{{scale}} in {{checkInCount}} Check-ins: zwischen {{min}} und {{max}} von 5',
   },
   grid: {
     title: 'Beschwerden nach der Injektion',
     range: '{{startDate}} – {{endDate}}',
     columns: 'Tage nach der Injektion',
-    legend:
-      'Tage mit der Beschwerde von allen Tagen mit Check-in. Tag 0 ist der Tag der Injektion. Tage ohne Check-in zählen nicht mit.',
+    legend: '2/5 heißt: an 2 von 5 Tagen mit Check-in notiert. Tag 0 ist der Tag der Injektion.',
     cell: '{{symptom}}, Tag {{dayOffset}}: an {{dayCount}} von {{checkInCount}} Tagen mit Check-in',
     notEnoughData:
       'Die Übersicht erscheint, sobald du {{minCount}} Check-ins an Tagen nach einer Injektion hast.',

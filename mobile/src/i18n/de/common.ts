@@ -75,7 +75,7 @@ export const commonCatalog: Catalog['common'] = {
     title: 'Neuer Eintrag',
     weight: { name: 'Gewicht', action: 'Gewicht eintragen' },
     injection: { name: 'Injektion', action: 'Injektion eintragen' },
-    checkIn: { name: 'Check-in', action: 'Check-in machen' },
+    checkIn: { name: 'Check-in', action: 'Check-in eintragen' },
     photo: { name: 'Foto', action: 'Foto hinzufügen' },
     question: { name: 'Frage', action: 'Frage notieren' },
   },

@@ -6,7 +6,7 @@ export const groupCatalog: Catalog['group'] = {
     message:
       'Eine private Runde mit bis zu {{maxCount}} Menschen, die einander Mut machen. Nur auf Einladung und ganz freiwillig.',
     visibleTitle: 'Das sieht die Gruppe',
-    visible: 'Deinen Namen, deine Nachrichten und Etappen in Prozent, die du teilst',
+    visible: 'Deinen Namen, deine Nachrichten und, wenn du willst, Etappen in Prozent',
     privateTitle: 'Das sieht sie nie',
     private: 'Dein Gewicht, deine Injektionen, Check-ins, Fotos und Fragen',
   },
@@ -65,6 +65,7 @@ export const groupCatalog: Catalog['group'] = {
     hint: 'Wer diesen Code hat, kann beitreten und alle Beiträge lesen. Gib ihn nur Menschen, denen du vertraust.',
     full: 'Deine Gruppe ist voll. Erst wenn jemand geht, wird wieder ein Platz frei.',
     share: 'Code teilen',
+    shareFailed: 'Der Code ließ sich nicht teilen. Bitte versuch es noch einmal.',
     message:
       'Komm in meine Gruppe in der App Etappe: Tippe auf „Gruppe“, dann auf „Mit Code beitreten“. Dein Code: {{code}}',
     regenerate: {
@@ -102,8 +103,8 @@ export const groupCatalog: Catalog['group'] = {
     confirm: 'Teilen',
     offer: {
       title: '{{percent}} seit deinem Start',
-      message: 'Das siehst nur du. Möchtest du es der Gruppe erzählen?',
-      accept: 'Ja, erzählen',
+      message: 'Das siehst nur du. Möchtest du es mit der Gruppe teilen?',
+      accept: 'Ja, teilen',
       dismiss: 'Jetzt nicht',
     },
   },

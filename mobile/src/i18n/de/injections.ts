@@ -20,7 +20,6 @@ export const injectionsCatalog: Catalog['injections'] = {
     upper_arm_right: 'Oberarm rechts',
   },
   diagram: {
-    title: 'Letzte Einstichstellen',
     left: 'LINKS',
     right: 'RECHTS',
     regions: { upperArm: 'Oberarm', abdomen: 'Bauch', thigh: 'Oberschenkel' },
@@ -30,7 +29,7 @@ export const injectionsCatalog: Catalog['injections'] = {
     lastUsed: 'Zuletzt {{when}} verwendet',
     suggestion: 'Vorschlag',
     leastRecentlyUsed: 'Am längsten nicht verwendet',
-    suggestedSite: 'Am längsten nicht verwendet: {{site}}',
+    suggestionReason: 'Vorschlag: am längsten nicht verwendet',
   },
   duplicate: {
     title: 'Zweite Injektion an diesem Tag?',
@@ -50,7 +49,7 @@ export const injectionsCatalog: Catalog['injections'] = {
   },
   empty: {
     message:
-      'Trag eine Injektion ein. Etappe merkt sich den nächsten Tag und die Stellen, die du verwendet hast.',
+      'Trag eine Injektion ein. Etappe merkt sich, wann die nächste ansteht und welche Stellen du verwendet hast.',
     action: 'Erste Injektion eintragen',
     import: 'Aus Datei importieren',
   },
@@ -64,7 +63,7 @@ export const injectionsCatalog: Catalog['injections'] = {
     since: 'seit {{startDate}}',
     injectionCount_one: '{{count}} Injektion',
     injectionCount_other: '{{count}} Injektionen',
-    noWeightChange: 'Zu wenige Gewichte für eine Differenz',
+    noWeightChange: 'Zu wenige Gewichtseinträge für einen Vergleich',
     showEarlier: 'Frühere anzeigen',
   },
   medications: {
@@ -81,7 +80,7 @@ export const injectionsCatalog: Catalog['injections'] = {
     intervalDays_one: 'Jeden Tag',
     intervalDays_other: 'Alle {{count}} Tage',
     archive: 'Archiviert',
-    archiveHint: 'Kein nächster Tag, keine Erinnerungen. Die Injektionen bleiben im Tagebuch.',
+    archiveHint: 'Es wird nichts mehr geplant und nicht mehr erinnert. Die Injektionen bleiben im Tagebuch.',
     restore: '{{name}} zurückholen',
     saved: 'Medikament gespeichert',
   },

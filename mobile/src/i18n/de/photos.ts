@@ -29,7 +29,7 @@ export const photosCatalog: Catalog['photos'] = {
     device: {
       title: 'Nur auf dem Gerät',
       message:
-        'Wird nie hochgeladen und geht mit diesem Gerät verloren. Per Export und Wiederherstellung zieht es auf ein neues Handy um.',
+        'Wird nie hochgeladen und geht mit diesem Gerät verloren. Mit einem Export nimmst du es auf ein neues Handy mit.',
     },
     cloud: {
       title: 'Cloud',

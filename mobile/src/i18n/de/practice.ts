@@ -15,6 +15,7 @@ export const practiceCatalog: Catalog['practice'] = {
   home: {
     onDate: 'Termin am {{date}}',
     today: 'Termin heute um {{time}}',
+    tomorrow: 'Termin morgen um {{time}}',
     openQuestions_zero: 'Keine offenen Fragen',
     openQuestions_one: '{{count}} offene Frage',
     openQuestions_other: '{{count}} offene Fragen',

@@ -5,7 +5,7 @@ export const settingsCatalog: Catalog['settings'] = {
   profile: {
     title: 'Profil',
     name: 'Dein Name',
-    nameHint: 'Steht in deinem Bericht und, falls du einer beitrittst, in deiner Gruppe.',
+    nameHint: 'So erscheinst du im Bericht und in einer Gruppe.',
     summary: 'Name, Einheit und Startgewicht',
     saved: 'Profil gespeichert',
   },

@@ -6,7 +6,7 @@ export const syncCatalog: Catalog['sync'] = {
   showDetails: 'Details ansehen',
   lastSync: 'Zuletzt',
   never: 'Noch nie',
-  waitingChanges: 'Wartende Änderungen',
+  waitingChanges: 'Ungesendete Änderungen',
   waitingUploads: 'Fotos zum Hochladen',
   footnote: 'Fotos, die nur auf dem Gerät bleiben, werden nie synchronisiert.',
   conditions: {
@@ -62,6 +62,8 @@ export const syncCatalog: Catalog['sync'] = {
   rejected: {
     title: 'Vom Server nicht angenommen',
     invalidField: 'Ein Wert ist nicht zulässig. Oft liegt es am Datum, weil die Uhr des Handys falsch ging.',
+    diaryFull:
+      'Dein Konto hat die Grenze von 250.000 Einträgen erreicht. Dieser Eintrag bleibt nur auf diesem Handy.',
     malformed: 'Der Server konnte diese Änderung nicht lesen. Speichere sie noch einmal oder verwirf sie.',
     discard: 'Verwerfen',
     discardTitle: 'Änderung verwerfen?',

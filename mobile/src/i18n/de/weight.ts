@@ -32,7 +32,7 @@ export const weightCatalog: Catalog['weight'] = {
     period: 'Zeitraum',
     periods: { '4W': '4W', '3M': '3M', '6M': '6M', '1Y': '1J', all: 'Alle' },
     notEnoughData: 'Zu wenige Daten für ein Diagramm',
-    notEnoughDataHint: 'Dafür braucht es zwei Einträge in diesem Zeitraum.',
+    notEnoughDataHint: 'Es erscheint ab zwei Einträgen in diesem Zeitraum.',
     summary:
       'Gewichtsdiagramm mit {{entryCount}} Einträgen, von {{firstWeight}} am {{firstDate}} bis {{lastWeight}} am {{lastDate}}',
     legend: 'Punkte: Einträge · Linie: gleitender Durchschnitt',

@@ -40,8 +40,7 @@ export const checkInsCatalog = {
     title: 'Symptoms after the injection',
     range: '{{startDate}} – {{endDate}}',
     columns: 'Days after the injection',
-    legend:
-      'Days with the symptom out of days with a check-in. Day 0 is the injection day. Days without a check-in are not counted.',
+    legend: '2/5 means noted on 2 of 5 days with a check-in. Day 0 is the injection day.',
     cell: '{{symptom}}, day {{dayOffset}}: {{dayCount}} of {{checkInCount}} days with a check-in',
     notEnoughData:
       'This overview appears once you have {{minCount}} check-ins in the days after an injection.',

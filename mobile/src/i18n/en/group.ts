@@ -4,7 +4,7 @@ export const groupCatalog = {
     message:
       'A private circle of up to {{maxCount}} people who encourage each other. By invitation only, and entirely optional.',
     visibleTitle: 'The group sees',
-    visible: 'Your name, your messages and the milestones in percent that you share',
+    visible: 'Your name, your messages and, if you like, milestones in percent',
     privateTitle: 'The group never sees',
     private: 'Your weight, injections, check-ins, photos and questions',
   },
@@ -41,7 +41,7 @@ export const groupCatalog = {
     },
     advice: {
       title: 'Give no medical advice',
-      text: 'Questions about doses and medication belong at the practice.',
+      text: 'Questions about doses and medication are for your doctor.',
     },
   },
   details: {
@@ -61,6 +61,7 @@ export const groupCatalog = {
     hint: 'Anyone with this code can join and read all posts. Give it only to people you trust.',
     full: 'Your group is full. Nobody can join until a member leaves.',
     share: 'Share code',
+    shareFailed: 'The code could not be shared. Please try again.',
     message: 'Join my group in the Etappe app: open Group, choose “Join by code” and enter {{code}}',
     regenerate: {
       label: 'Get a new code',
@@ -105,7 +106,7 @@ export const groupCatalog = {
   sharing: {
     section: 'Milestones',
     label: 'Share weight change in percent',
-    hint: 'Nothing is posted without your tap. Your weight is never shared.',
+    hint: 'Nothing is posted until you confirm it. Your weight is never shared.',
     noGroup: 'Available once you are in a group',
     stop: {
       title: 'Stop sharing?',

@@ -18,7 +18,6 @@ export const injectionsCatalog = {
     upper_arm_right: 'Right upper arm',
   },
   diagram: {
-    title: 'Recent sites',
     left: 'LEFT',
     right: 'RIGHT',
     regions: { upperArm: 'Upper arm', abdomen: 'Abdomen', thigh: 'Thigh' },
@@ -28,7 +27,7 @@ export const injectionsCatalog = {
     lastUsed: 'Last used {{when}}',
     suggestion: 'Suggestion',
     leastRecentlyUsed: 'Least recently used',
-    suggestedSite: 'Least recently used: {{site}}',
+    suggestionReason: 'Suggestion: least recently used',
   },
   duplicate: {
     title: 'A second injection that day?',
@@ -41,7 +40,7 @@ export const injectionsCatalog = {
     noneCaption: 'No injections yet',
     upcoming: '{{day}}, {{when}}',
     dueToday: 'Due today',
-    overdueCaption: 'No injection logged yet',
+    overdueCaption: 'Injection not logged yet',
     overdue: 'Was due {{when}}',
     loggedToday: 'Logged today',
     loggedTodayCaption: 'Next: {{date}}',
@@ -61,7 +60,7 @@ export const injectionsCatalog = {
     since: 'since {{startDate}}',
     injectionCount_one: '{{count}} injection',
     injectionCount_other: '{{count}} injections',
-    noWeightChange: 'Too few weights for a difference',
+    noWeightChange: 'Too few weight entries to compare',
     showEarlier: 'Show earlier doses',
   },
   medications: {

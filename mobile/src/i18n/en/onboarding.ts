@@ -16,7 +16,7 @@ export const onboardingCatalog = {
     privacyNotice: 'Read the privacy notice',
   },
   profile: { title: 'About you', message: 'You can change all of this later in Settings.' },
-  medication: { title: 'Your medication', message: 'Enter what your practice prescribed.' },
+  medication: { title: 'Your medication', message: 'Enter what your doctor prescribed.' },
   reminder: {
     title: 'A gentle reminder',
     message:

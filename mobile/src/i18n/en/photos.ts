@@ -25,8 +25,7 @@ export const photosCatalog = {
     label: 'Where to keep the photo',
     device: {
       title: 'Device only',
-      message:
-        'Never uploaded, so it is lost if this device is lost. Export and restore move it to a new phone.',
+      message: 'Never uploaded, so it is lost if this device is lost. An export takes it to a new phone.',
     },
     cloud: { title: 'Cloud', message: 'Stored encrypted on our server in Germany, for all your phones.' },
   },
@@ -47,7 +46,7 @@ export const photosCatalog = {
   uploadFailed_other: '{{count}} photos could not be uploaded.',
   uploadErrors: {
     photo_quota_exceeded: 'Your 1 GB of cloud storage is full. Delete cloud photos or make some device-only.',
-    photo_too_large: 'A photo may have at most 10 MB.',
+    photo_too_large: 'A photo can be 10 MB at most.',
     photo_not_jpeg: 'The file is damaged.',
     file_missing: 'The file is missing on this phone.',
     other: 'The server had a problem, but nothing is lost.',

@@ -13,6 +13,7 @@ export const practiceCatalog = {
   home: {
     onDate: 'Appointment on {{date}}',
     today: 'Appointment today at {{time}}',
+    tomorrow: 'Appointment tomorrow at {{time}}',
     openQuestions_zero: 'No open questions',
     openQuestions_one: '{{count}} open question',
     openQuestions_other: '{{count}} open questions',
@@ -42,7 +43,7 @@ export const practiceCatalog = {
     empty: {
       open: {
         title: 'No open questions',
-        message: 'Note a question when it comes to mind, and you have it with you at the appointment.',
+        message: 'Note a question when it comes to mind, so you have it ready at the appointment.',
       },
       answered: {
         title: 'Nothing answered yet',
@@ -54,13 +55,13 @@ export const practiceCatalog = {
     newTitle: 'Note a question',
     editTitle: 'Edit question',
     text: 'Question',
-    placeholder: 'What would you like to ask your practice?',
+    placeholder: 'What would you like to ask your doctor?',
     reportHint: 'Open questions appear in your PDF report, with room for the answer.',
     status: 'Status',
     statuses: { open: 'Open', answered: 'Answered' },
     answeredLabel: 'Answered: {{text}}',
     answer: 'Answer',
-    answerPlaceholder: 'What did your practice say?',
+    answerPlaceholder: 'What did your doctor say?',
     saved: 'Question saved',
     deleteTitle: 'Delete this question?',
     deleteMessage: 'Its answer is deleted with it.',

@@ -4,7 +4,7 @@ export const syncCatalog = {
   showDetails: 'Show details',
   lastSync: 'Last sync',
   never: 'Not yet',
-  waitingChanges: 'Waiting changes',
+  waitingChanges: 'Unsent changes',
   waitingUploads: 'Photos to upload',
   footnote: 'Device-only photos are never synced.',
   conditions: {
@@ -55,7 +55,8 @@ export const syncCatalog = {
   },
   rejected: {
     title: 'Not accepted by the server',
-    invalidField: 'A value is not allowed. Often the date is wrong because the phone’s clock was.',
+    invalidField: 'A value is not allowed. Often it is the date, because the phone’s clock was wrong.',
+    diaryFull: 'Your account has reached its limit of 250,000 entries. This entry stays on this phone only.',
     malformed: 'The server could not read this change. Save it again, or discard it.',
     discard: 'Discard',
     discardTitle: 'Discard this change?',

@@ -76,6 +76,16 @@ test('says so when the phone has no passkey', async () => {
   expect(await screen.findByText('This phone has no passkey for Etappe.')).toBeOnTheScreen();
 });
 
+test('the password reset starts with the typed address', async () => {
+  await openSignIn();
+  await fill('E-mail address', TEST_EMAIL);
+
+  await press('Forgot your password?');
+
+  await screen.findByText('Reset your password');
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(TEST_EMAIL);
+});
+
 test('a forgotten password is replaced with an e-mailed code', async () => {
   const { services } = await openSignIn();
 

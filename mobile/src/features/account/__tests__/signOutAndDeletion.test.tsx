@@ -8,7 +8,7 @@ import { fill, press, pressInDialog, setSwitch } from '@/testing/userActions';
 import { TEST_PASSWORD } from '@etappe/dev/accounts/createAccount';
 import { createFakeServices } from '@etappe/dev/fakes/fakeServices';
 
-const EXPECTED_LOSS = 'This destroys what exists only here: 1 unsent change, 1 device-only photo.';
+const EXPECTED_LOSS = 'You will lose what exists only here: 1 unsent change, 1 device-only photo.';
 
 async function launchWithUnsentData(initialUrl: string) {
   const services = createFakeServices();

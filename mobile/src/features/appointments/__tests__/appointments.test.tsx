@@ -1,12 +1,13 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '@/testing/renderApp';
+import { press, pressInDialog } from '@/testing/userActions';
 import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
 import { fakeRandom } from '@etappe/dev/fakes/random';
 
 const NOW = '2027-01-08T08:41:00.000Z';
 const createDemoDiary = (userId: string) => generateDemoDiary({ userId, now: NOW });
 
-function renderAppointments(...times: string[]) {
+function renderAppointments(initialUrl: string, ...times: string[]) {
   const appointments = times.map((scheduledAt) => ({
     id: fakeRandom.createId(),
     scheduledAt,
@@ -14,34 +15,34 @@ function renderAppointments(...times: string[]) {
     note: null,
     updatedAt: NOW,
   }));
-  return renderApp({ initialUrl: '/practice', createDiary: () => ({ appointments }) });
+  return renderApp({ initialUrl, createDiary: () => ({ appointments }) });
 }
 
 test('a new appointment takes the previous practice and becomes the next one', async () => {
-  const { user, services } = await renderAppointments('2026-10-20T08:00:00.000Z');
+  const { services } = await renderAppointments('/practice', '2026-10-20T08:00:00.000Z');
 
-  await user.press(await screen.findByRole('button', { name: /Add your next appointment/ }));
+  await press(/Add your next appointment/);
   services.setPickerResult('2027-01-20');
-  await user.press(await screen.findByRole('button', { name: /^Date/ }));
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await press(/^Date/);
+  await press('Save');
 
   const name = 'Next appointment · in 12 days, 20 January 2027, Wednesday, 09:00, Parkside';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('an appointment earlier today is still the next one', async () => {
-  await renderAppointments('2026-10-20T08:00:00.000Z', '2027-01-07T23:30:00.000Z');
+  await renderAppointments('/practice', '2026-10-20T08:00:00.000Z', '2027-01-07T23:30:00.000Z');
 
   expect(await screen.findByText('Next appointment · today')).toBeOnTheScreen();
   expect(screen.getByText('Since your last appointment on 20 October')).toBeOnTheScreen();
 });
 
 test('deletes an appointment after a confirmation', async () => {
-  const { user } = await renderAppointments('2027-01-20T08:00:00.000Z');
+  await renderAppointments('/practice', '2027-01-20T08:00:00.000Z');
 
-  await user.press(await screen.findByRole('button', { name: /^Next appointment/ }));
-  await user.press(await screen.findByRole('button', { name: 'Delete' }));
-  await user.press(within(screen.getByTestId('dialog')).getByRole('button', { name: 'Delete' }));
+  await press(/^Next appointment/);
+  await press('Delete');
+  await pressInDialog('Delete');
 
   expect(await screen.findByText('Add your next appointment')).toBeOnTheScreen();
 });
@@ -58,4 +59,13 @@ test('Home shows the next appointment with the number of open questions', async 
   expect(
     await screen.findByRole('button', { name: 'Appointment on 20 January, 3 open questions' }),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-01-08T09:15:00.000Z', 'Appointment today at 10:15'],
+  ['2027-01-09T09:15:00.000Z', 'Appointment tomorrow at 10:15'],
+])('Home announces an appointment at %s as %j', async (scheduledAt, expected) => {
+  await renderAppointments('/', scheduledAt);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { checkIns } from '@/db/schema';
 import { listDates } from '@/domain/dates';
 import { createCheckIn, createTherapy, parseBerlinTime } from '@/testing/diaryRows';
@@ -15,6 +16,18 @@ async function saveLevels(mood: number, energy: number) {
   await press('Save');
   await screen.findByText('Check-in saved');
 }
+
+test('saves a check-in without symptoms with four taps from Home', async () => {
+  const { database } = await renderApp();
+
+  await press('Add check-in');
+  await press('Mood 4 of 5', 'radio');
+  await press('Energy 3 of 5', 'radio');
+  await press('Save');
+
+  await screen.findByText('Checked in today');
+  expect(await database.select().from(checkIns)).toMatchObject([{ mood: 4, energy: 3, symptoms: [] }]);
+});
 
 test('requires a mood and an energy level', async () => {
   await renderApp({ initialUrl: '/check-in' });
@@ -76,6 +89,16 @@ test('a check-in made after midnight keeps its date after travelling west', asyn
   await act(() => services.appLifecycle.emitEvent('foreground'));
 
   expect(await screen.findByRole('radio', { name: /Mood 4 of 5/ })).toHaveAccessibleName(/^10 January 2027/);
+});
+
+test('the calendar announces a new month to screen readers', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderApp({ initialUrl: CALENDAR_URL });
+
+  await press('Previous month');
+
+  await screen.findByRole('heading', { name: 'December 2026' });
+  expect(announce).toHaveBeenLastCalledWith('December 2026');
 });
 
 test('the calendar marks an injection day', async () => {

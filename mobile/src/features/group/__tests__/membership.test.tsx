@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { formatInviteCode } from '@/domain/group';
-import { runRemoteRequest, renderGroup } from '@/testing/renderGroup';
+import { renderGroup, runRemoteRequest } from '@/testing/renderGroup';
 import { fill, press } from '@/testing/userActions';
 import { createFakeServices } from '@etappe/dev/fakes/fakeServices';
 
@@ -58,6 +58,25 @@ test('shares the invite code', async () => {
   await press('Share code');
 
   expect(shareText).toHaveBeenCalledWith(expect.stringContaining(formatInviteCode(inviteCode)));
+});
+
+test("closes the invite sheet, which would cover the system's share sheet", async () => {
+  await renderGroup({ role: 'owner' });
+  await press('Invite');
+
+  await press('Share code');
+
+  expect(screen.queryByRole('button', { name: 'Share code' })).not.toBeOnTheScreen();
+});
+
+test('says when the invite code could not be shared', async () => {
+  const shareText = () => Promise.reject(new Error('no activity can handle the intent'));
+  await renderGroup({ role: 'owner', services: { ...createFakeServices(), shareText } });
+  await press('Invite');
+
+  await press('Share code');
+
+  expect(await screen.findByText(/^The code could not be shared/)).toBeOnTheScreen();
 });
 
 test('shows the new code after regenerating it', async () => {

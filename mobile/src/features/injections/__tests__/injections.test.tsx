@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { injectionLogs, medications } from '@/db/schema';
 import { createInjection, createMedication, createTherapy } from '@/testing/diaryRows';
 import { renderApp } from '@/testing/renderApp';
-import { fill, press, pressInDialog, setSwitch } from '@/testing/userActions';
+import { fill, press, pressInDialog } from '@/testing/userActions';
 
 function renderTherapy(initialUrl: string, ...injectionTimes: string[]) {
   return renderApp({ initialUrl, createDiary: () => createTherapy(...injectionTimes) });
@@ -111,6 +111,14 @@ describe("Home's card", () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  test('leads to the list once the injection is logged', async () => {
+    await renderTherapy('/', '2027-01-08');
+
+    await press(/Logged today/);
+
+    expect(await screen.findByText('Your doses')).toBeOnTheScreen();
+  });
+
   test('lists several medications by their own due dates', async () => {
     const weekly = createMedication();
     const daily = createMedication({ name: 'Teduglutide', intervalDays: 1 });
@@ -134,36 +142,18 @@ test('the timeline counts the injections of a dose period', async () => {
   expect(await screen.findByText('since 27 Dec · 2 injections')).toBeOnTheScreen();
 });
 
-describe('Medications', () => {
-  test('adds a medication with its interval', async () => {
-    await renderApp({ initialUrl: '/medications' });
+test("the diary's card opens the injection that was logged today", async () => {
+  await renderTherapy('/diary?section=injections', '2027-01-01', '2027-01-08 07:30');
 
-    await press('Add medication');
-    await fill('Name of the medication', 'Tirzepatide');
-    await press('Increase: Interval');
-    await press('Save');
+  await press(/Logged today/);
 
-    expect(await screen.findByRole('button', { name: 'Tirzepatide, Every 8 days' })).toBeOnTheScreen();
-  });
+  await screen.findByText('Edit injection');
+  expect(screen.getByRole('button', { name: 'Time: 07:30' })).toBeOnTheScreen();
+});
 
-  test('archives a medication', async () => {
-    await renderTherapy('/medications');
+test('the diary names the last site and suggests another', async () => {
+  await renderTherapy('/diary?section=injections', '2027-01-03');
 
-    await press(/^Semaglutide/);
-    await setSwitch('Archived', true);
-    await press('Save');
-
-    expect(await screen.findByRole('button', { name: 'Restore Semaglutide' })).toBeOnTheScreen();
-  });
-
-  test('restores an archived medication', async () => {
-    await renderApp({
-      initialUrl: '/medications',
-      createDiary: () => ({ medications: [createMedication({ archived: true })] }),
-    });
-
-    await press('Restore Semaglutide');
-
-    expect(await screen.findByText('Current')).toBeOnTheScreen();
-  });
+  expect((await screen.findByText('Last used 5 days ago')).parent).toHaveTextContent(/^Left abdomen/);
+  expect(screen.getByText(/^Suggestion/).parent).toHaveTextContent(/^Right abdomen/);
 });

@@ -8,8 +8,7 @@ import { createWeightEntry } from '@/testing/diaryRows';
 import { signInFakePhone } from '@/testing/fakeAccount';
 import { launchApp, renderApp } from '@/testing/renderApp';
 import { press, pressInDialog } from '@/testing/userActions';
-import type { FakeServices } from '@etappe/dev/fakes/fakeServices';
-import { createFakeServices } from '@etappe/dev/fakes/fakeServices';
+import { createFakeServices, type FakeServices } from '@etappe/dev/fakes/fakeServices';
 
 async function launchWithUnsentEntry(berlinTime: string, initialUrl: string, isOnline = true) {
   const services = createFakeServices();
@@ -41,10 +40,10 @@ test('Home changes from "saved on this phone" to "synced" when the connection re
   expect(await screen.findByText('Synced')).toBeOnTheScreen();
 });
 
-test('the sync page counts the waiting changes', async () => {
+test('the sync page counts the unsent changes', async () => {
   await launchWithUnsentEntry('2027-01-07', '/sync', false);
 
-  expect((await screen.findByText('Waiting changes')).parent).toHaveTextContent('Waiting changes1');
+  expect((await screen.findByText('Unsent changes')).parent).toHaveTextContent('Unsent changes1');
 });
 
 test('Sync now updates the time of the last sync', async () => {
