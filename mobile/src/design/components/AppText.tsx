@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme, type ColorName } from '../theme';
-import { textStyles, type TextVariant } from '../tokens';
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '../tokens';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -12,7 +12,7 @@ interface Props extends TextProps {
 }
 
 // Text that is already large grows less, as it does in the platforms' own apps.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const VARIANT_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
   figure: 1.3,
   screenTitle: 1.4,
   cardTitle: 1.7,
@@ -30,7 +30,7 @@ export function AppText({
   return (
     <Text
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={VARIANT_FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.text,
         styles[variant],

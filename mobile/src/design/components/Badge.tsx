@@ -25,5 +25,5 @@ export function Badge({ label, accent = 'primary', icon: Icon }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.pill },
+  badge: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.control },
 });

@@ -4,8 +4,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme, type Accent } from '../theme';
-import { MIN_TARGET_SIZE, spacing } from '../tokens';
+import { MIN_TARGET_SIZE, radii, spacing } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsLargeText } from '../useIsLargeText';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -21,10 +22,11 @@ export function Banner({ message, accent = 'primary', icon, action }: Props): Re
   const { colors } = useTheme();
   const isError = accent === 'error';
   const Icon = icon ?? (isError ? CircleAlert : Info);
+  const isLargeText = useIsLargeText();
   useAnnouncement(isError ? message : undefined);
   return (
     <Row gap="md" align="flex-start" style={[styles.banner, { backgroundColor: colors[`${accent}Tint`] }]}>
-      <Icon size={20} color={colors[accent]} />
+      {!isLargeText && <Icon size={20} color={colors[accent]} />}
       <Column fill>
         <AppText role={isError ? 'alert' : undefined} variant="label" color={isError ? 'error' : 'text'}>
           {message}
@@ -42,7 +44,7 @@ export function Banner({ message, accent = 'primary', icon, action }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: 18 },
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.lg },
   action: { minHeight: MIN_TARGET_SIZE, marginBottom: -spacing.sm, justifyContent: 'center' },
   actionText: { textDecorationLine: 'underline' },
 });

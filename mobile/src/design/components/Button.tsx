@@ -63,7 +63,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.control,
   },
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1.5, borderColor: colors.primary },

@@ -40,9 +40,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: 14,
     paddingVertical: 6,
-    borderRadius: radii.pill,
+    borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.background,
   },
 }));

@@ -33,6 +33,6 @@ export function EmptyState({ title, message, icon, accent, illustration, childre
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  actions: { maxWidth: '100%' },
+  container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
+  actions: { minWidth: 200, paddingTop: spacing.xs, maxWidth: '100%' },
 });

@@ -3,9 +3,9 @@ import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, G, Path } from 'react-native-svg';
 import { createStylesHook, useTheme, type Accent } from '../theme';
+import { ILLUSTRATION_SIZE, IllustrationFrame } from './IllustrationFrame';
 
-const SIZE = 168;
-const RADIUS = SIZE / 2;
+const RADIUS = ILLUSTRATION_SIZE / 2;
 
 /** The path over hills, with `icon` on a card above it. */
 export function Illustration({
@@ -20,8 +20,8 @@ export function Illustration({
   const clipId = useId();
   const color = colors[accent];
   return (
-    <View aria-hidden style={styles.illustration}>
-      <Svg width={SIZE} height={SIZE}>
+    <IllustrationFrame>
+      <Svg width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE}>
         <ClipPath id={clipId}>
           <Circle cx={RADIUS} cy={RADIUS} r={RADIUS} />
         </ClipPath>
@@ -44,12 +44,11 @@ export function Illustration({
       <View style={[styles.card, { borderColor: color }]}>
         <Icon size={36} strokeWidth={1.7} color={color} />
       </View>
-    </View>
+    </IllustrationFrame>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  illustration: { width: SIZE, height: SIZE, alignSelf: 'center' },
   card: {
     position: 'absolute',
     top: 32,

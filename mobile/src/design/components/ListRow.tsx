@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Accent } from '../theme';
-import { spacing } from '../tokens';
+import { MIN_TARGET_SIZE, spacing } from '../tokens';
+import { useIsLargeText } from '../useIsLargeText';
 import { AppText } from './AppText';
 import { Chevron } from './Chevron';
 import { IconTile } from './IconTile';
@@ -14,15 +15,26 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: LucideIcon;
   accent?: Accent;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row; `false` removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Drops the vertical padding, for a row inside a card that has its own. */
+  isFlush?: boolean;
 }
 
-export function ListRow({ title, subtitle, icon, accent, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  accent,
+  trailing,
+  onPress,
+  isFlush,
+}: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
-    <Row gap="md" style={styles.row}>
-      {icon && <IconTile icon={icon} accent={accent} />}
+    <Row gap="md" style={isFlush ? styles.flushRow : styles.row}>
+      {icon && !isLargeText && <IconTile icon={icon} accent={accent} />}
       <Column fill>
         <AppText variant="bodyStrong" color={accent === 'error' ? 'error' : 'text'}>
           {title}
@@ -44,4 +56,7 @@ export function ListRow({ title, subtitle, icon, accent, trailing, onPress }: Li
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 56, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingVertical: spacing.md },
+  flushRow: { minHeight: MIN_TARGET_SIZE },
+});

@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { Accent } from '../theme';
 import { Card } from './Card';
-import { CardHeading } from './CardHeading';
-import { IconTile } from './IconTile';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
+import { ListRow } from './ListRow';
 import { PillButton } from './PillButton';
 
 interface Props {
@@ -20,12 +19,7 @@ interface Props {
 export function OfferCard({ icon, accent, title, message, acceptAction, declineAction }: Props): ReactNode {
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} accent={accent} />
-        <Column fill>
-          <CardHeading title={title} caption={message} />
-        </Column>
-      </Row>
+      <ListRow isFlush icon={icon} accent={accent} title={title} subtitle={message} />
       <Row gap="sm" justify="flex-end" wrap>
         <PillButton variant="plain" {...declineAction} />
         <PillButton {...acceptAction} />

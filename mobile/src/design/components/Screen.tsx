@@ -9,8 +9,10 @@ export function Screen({ children, ...headerProps }: ScreenHeaderProps & { child
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScreenHeader {...headerProps} />
+    <View style={styles.screen}>
+      <View style={[{ paddingTop: insets.top }, headerProps.isBranded && styles.brandedHeader]}>
+        <ScreenHeader {...headerProps} />
+      </View>
       {children}
     </View>
   );
@@ -18,4 +20,5 @@ export function Screen({ children, ...headerProps }: ScreenHeaderProps & { child
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  brandedHeader: { backgroundColor: colors.header },
 }));

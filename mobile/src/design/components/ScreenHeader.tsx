@@ -15,17 +15,36 @@ export interface ScreenHeaderProps {
   /** A modal screen has Close. */
   onClose?: () => void;
   headerAction?: ReactNode;
+  /** Draws the header in the app's blue, for `HeroScreen`. */
+  isBranded?: boolean;
 }
 
-export function ScreenHeader({ title, onBack, onClose, headerAction }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  onBack,
+  onClose,
+  headerAction,
+  isBranded,
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isTopLevel = !onBack && !onClose;
   return (
     <Row gap="sm" style={styles.header}>
-      {onBack && <IconButton label={t('back')} icon={ChevronLeft} onPress={onBack} />}
+      {onBack && (
+        <IconButton
+          label={t('back')}
+          icon={ChevronLeft}
+          variant={isBranded ? 'onHeader' : 'neutral'}
+          onPress={onBack}
+        />
+      )}
       <Column fill style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant={isTopLevel ? 'screenTitle' : 'cardTitle'} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={isTopLevel ? 'screenTitle' : 'cardTitle'}
+            numberOfLines={isTopLevel ? 1 : 2}
+          >
             {title}
           </AppText>
         )}

@@ -7,14 +7,14 @@ import { spacing } from '../tokens';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
 
-interface Props extends ScreenHeaderProps {
+export interface ScrollScreenProps extends ScreenHeaderProps {
   /** Fixed at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling column of cards. It keeps the focused field and the footer above the keyboard. */
-export function ScrollScreen({ footer, children, ...headerProps }: Props): ReactNode {
+export function ScrollScreen({ footer, children, ...headerProps }: ScrollScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);

@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { createStylesHook, useTheme } from '../theme';
-import { CONTROL_HEIGHT, fonts, radii, spacing, textStyles } from '../tokens';
+import { CONTROL_HEIGHT, MAX_FONT_SCALE, radii, spacing, textInputStyle } from '../tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
@@ -43,7 +43,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={hint}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           onFocus={(event) => {
             setIsFocused(true);
@@ -80,15 +80,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   focusedFrame: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.primaryTint}` },
   invalidFrame: { borderColor: colors.error },
   input: {
+    ...textInputStyle,
     flex: 1,
-    minWidth: 0,
     minHeight: CONTROL_HEIGHT - 2,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    fontFamily: fonts.regular,
-    fontSize: textStyles.body.fontSize,
     color: colors.text,
   },
   multilineInput: { minHeight: 104, maxHeight: 220, textAlignVertical: 'top' },

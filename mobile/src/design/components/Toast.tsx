@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../theme';
-import { CONTROL_HEIGHT, durationsMs, spacing } from '../tokens';
+import { CONTROL_HEIGHT, durationsMs, radii, spacing } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -27,7 +27,7 @@ export function Toast({ message, action, onClose }: ToastOptions & { onClose: ()
       <Animated.View
         role="status"
         entering={FadeInDown.duration(durationsMs.medium)}
-        style={[styles.toast, { backgroundColor: colors.text }]}
+        style={[styles.toast, !action && styles.passiveToast, { backgroundColor: colors.text }]}
       >
         <AppText variant="label" color="background" style={styles.message}>
           {message}
@@ -61,10 +61,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
-    borderRadius: 18,
+    borderRadius: radii.control,
     boxShadow: '0 8px 24px rgba(11, 18, 32, 0.25)',
   },
-  message: { flexGrow: 1, padding: spacing.lg },
+  passiveToast: { maxWidth: '100%', alignSelf: 'center' },
+  message: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: 14 },
   action: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg },
   actionText: { textDecorationLine: 'underline' },
 });

@@ -2,12 +2,12 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/design/components/Button';
-import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useSignOut } from '@/queries/auth';
 import { useGoBack } from '../navigation/useGoBack';
 import { ExportFirstRow } from './ExportFirstRow';
 import { RequestErrorBanner } from './RequestErrorBanner';
+import { ScreenIntro } from './ScreenIntro';
 import { useDiaryRemoval } from './useDiaryRemoval';
 
 /** For an account that was deleted elsewhere: this phone may hold the last copy of the diary. */

@@ -1,13 +1,13 @@
 import { usePreventRemove } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/design/components/Button';
-import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { HeroScreen, type HeroScreenProps } from '@/design/components/HeroScreen';
 import { useGoBack } from '../navigation/useGoBack';
 import { CodeStep } from './CodeStep';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import type { PendingVerification } from './useVerification';
 
-interface Props {
+interface Props extends Pick<HeroScreenProps, 'title' | 'message'> {
   submitLabel: string;
   isSubmitting: boolean;
   error: unknown;
@@ -19,6 +19,8 @@ interface Props {
 
 /** A signed-out form. It never closes itself: the route guards replace it after the sign-in. */
 export function AuthFormScreen({
+  title,
+  message,
   submitLabel,
   isSubmitting,
   error,
@@ -31,7 +33,9 @@ export function AuthFormScreen({
 
   if (pendingVerification) return <CodeStep {...pendingVerification} />;
   return (
-    <ScrollScreen
+    <HeroScreen
+      title={title}
+      message={message}
       onBack={goBack}
       footer={
         <>
@@ -41,6 +45,6 @@ export function AuthFormScreen({
       }
     >
       {children}
-    </ScrollScreen>
+    </HeroScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/apiError';
@@ -7,8 +6,7 @@ import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { FieldError } from '@/design/components/FieldError';
 import { Footnote } from '@/design/components/Footnote';
-import { ScreenIntro } from '@/design/components/ScreenIntro';
-import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { HeroScreen } from '@/design/components/HeroScreen';
 import { useToast } from '@/design/components/ToastProvider';
 import { CODE_LENGTH } from '@/domain/credentials';
 import { CodeInput } from './CodeInput';
@@ -54,11 +52,12 @@ export function CodeStep({ email, submitCode, resendCode, cancel }: PendingVerif
   }
 
   return (
-    <ScrollScreen
+    <HeroScreen
+      title={t('code.title')}
+      message={t('code.message', { email })}
       onBack={cancel}
       footer={<Button label={t('code.confirm')} loading={submission.isPending} onPress={confirmCode} />}
     >
-      <ScreenIntro icon={MailCheck} title={t('code.title')} message={t('code.message', { email })} />
       <Card>
         <CodeInput
           label={t('code.label')}
@@ -76,6 +75,6 @@ export function CodeStep({ email, submitCode, resendCode, cancel }: PendingVerif
         />
       </Card>
       <Footnote text={t('code.footnote')} />
-    </ScrollScreen>
+    </HeroScreen>
   );
 }

@@ -6,12 +6,12 @@ import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
-import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { TextField } from '@/design/components/TextField';
 import { useDeleteAccount } from '@/queries/auth';
 import { useGoBack } from '../navigation/useGoBack';
 import { ExportFirstRow } from './ExportFirstRow';
+import { ScreenIntro } from './ScreenIntro';
 import { useExclusiveRequest } from './useExclusiveRequest';
 
 /** The same in every language. */

@@ -33,7 +33,7 @@ function LocalDiaryCard({ userId, email }: KnownAccount): ReactNode {
 
   return (
     <Card>
-      <ListRow icon={BookOpen} title={maskEmail(email)} subtitle={t('localDiaries.signInHint')} />
+      <ListRow isFlush icon={BookOpen} title={maskEmail(email)} subtitle={t('localDiaries.signInHint')} />
       {removal.isError && <Banner accent="error" message={t('welcome.reasons.removalFailed')} />}
       <QueryState query={contentsQuery}>
         {(unsyncedData) => (

@@ -31,6 +31,7 @@ export function PasskeyChangeForm({ change, deviceName, onSubmit }: Props): Reac
       successMessage={t(`passkeys.${change}Success`)}
     >
       <ListRow
+        isFlush
         icon={FingerprintPattern}
         accent="checkIn"
         title={deviceName}

@@ -1,13 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocalSearchParams } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
-import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { useConfirmPasswordReset, useStartPasswordReset } from '@/queries/auth';
 import { AuthFormScreen } from './AuthFormScreen';
@@ -35,13 +33,14 @@ export function PasswordResetScreen(): ReactNode {
 
   return (
     <AuthFormScreen
+      title={t('passwordReset.title')}
+      message={t('passwordReset.message')}
       submitLabel={t('code.send')}
       isSubmitting={startReset.isPending}
       error={error}
       onSubmit={submitForm}
       pendingVerification={pending}
     >
-      <ScreenIntro icon={KeyRound} title={t('passwordReset.title')} message={t('passwordReset.message')} />
       <Card>
         <EmailField
           control={control}

@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRouter } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
-import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { currentPasswordSchema, emailSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useSignIn, useSignInWithPasskey } from '@/queries/auth';
@@ -34,12 +32,13 @@ export function SignInScreen(): ReactNode {
 
   return (
     <AuthFormScreen
+      title={t('signIn.title')}
+      message={t('signIn.message')}
       submitLabel={t('signIn.action')}
       isSubmitting={signIn.isPending}
       error={error}
       onSubmit={submitForm}
     >
-      <ScreenIntro icon={BookOpen} title={t('signIn.title')} message={t('signIn.message')} />
       <Card>
         <EmailField
           control={control}

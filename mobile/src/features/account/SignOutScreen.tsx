@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { ListCard } from '@/design/components/ListCard';
-import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { SwitchRow } from '@/design/components/SwitchRow';
 import { useSignOut } from '@/queries/auth';
@@ -12,6 +11,7 @@ import { useSyncStatus, useUnsyncedData } from '@/queries/sync';
 import { useGoBack } from '../navigation/useGoBack';
 import { AccountDeletedScreen } from './AccountDeletedScreen';
 import { RequestErrorBanner } from './RequestErrorBanner';
+import { ScreenIntro } from './ScreenIntro';
 import { useDiaryRemoval } from './useDiaryRemoval';
 
 export function SignOutScreen(): ReactNode {

@@ -1,13 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Card } from '@/design/components/Card';
 import { ListRow } from '@/design/components/ListRow';
-import { ScreenIntro } from '@/design/components/ScreenIntro';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useConfirmSignUp, useStartSignUp } from '@/queries/auth';
@@ -51,13 +49,14 @@ export function SignUpScreen(): ReactNode {
 
   return (
     <AuthFormScreen
+      title={t('signUp.title')}
+      message={t('signUp.message')}
       submitLabel={t('code.send')}
       isSubmitting={startSignUp.isPending}
       error={error}
       onSubmit={submitForm}
       pendingVerification={pending}
     >
-      <ScreenIntro icon={UserRoundPlus} title={t('signUp.title')} message={t('signUp.message')} />
       <Card gap="lg">
         <EmailField
           control={control}
@@ -77,6 +76,7 @@ export function SignUpScreen(): ReactNode {
           />
         ) : (
           <ListRow
+            isFlush
             icon={FingerprintPattern}
             title={t('signUp.passkeyTitle')}
             subtitle={t('signUp.passkeyMessage')}

@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
-import { useId } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 import { themes, useTheme } from '@/design/theme';
+import { useIsShortScreen } from '@/design/useIsShortScreen';
 
 const VIEW_WIDTH = 390;
 const VIEW_HEIGHT = 300;
 /** The part of the drawing above the content. The rest fades out behind it. */
-const EXPOSED_HEIGHT = 168;
+const EXPOSED_HEIGHTS = { regular: 168, short: 144 };
 const TRAIL_PATH = 'M0 132C50 134 100 126 150 103S220 68 240 63C285 48 315 58 346 52';
 const MILESTONES = [
   { cx: 61, cy: 129 },
@@ -21,9 +21,10 @@ export function WelcomeHills(): ReactNode {
   const { colors } = useTheme();
   const gradientId = useId();
   const { width } = useWindowDimensions();
+  const exposedHeight = EXPOSED_HEIGHTS[useIsShortScreen() ? 'short' : 'regular'];
   const scale = width / VIEW_WIDTH;
   return (
-    <View aria-hidden style={{ height: EXPOSED_HEIGHT * scale }}>
+    <View aria-hidden style={{ height: exposedHeight * scale }}>
       <Svg
         width={width}
         height={VIEW_HEIGHT * scale}

@@ -1,8 +1,5 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import FileText from 'lucide-react-native/icons/file-text';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,23 +7,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/design/components/AppText';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
-import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
-import { IconTile } from '@/design/components/IconTile';
-import { Column, Row } from '@/design/components/Layout';
+import { Column } from '@/design/components/Layout';
 import { createStylesHook } from '@/design/theme';
 import { spacing } from '@/design/tokens';
 import { useIsShortScreen } from '@/design/useIsShortScreen';
 import { useAccountState } from '@/providers/account';
 import { useLocalDiaries } from '@/queries/localDiaries';
 import { LegalLinks } from '../legal/LegalLinks';
+import { BenefitsCard } from './BenefitsCard';
 import { WelcomeHills } from './WelcomeHills';
-
-const BENEFITS = [
-  { name: 'diary', icon: BookOpen, accent: 'primary' },
-  { name: 'report', icon: FileText, accent: 'injection' },
-  { name: 'privacy', icon: ShieldCheck, accent: 'checkIn' },
-] as const;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
@@ -58,32 +48,18 @@ export function WelcomeScreen(): ReactNode {
       </Column>
       <WelcomeHills />
 
-      <Column gap="lg" style={styles.content}>
+      <Column gap={isShortScreen ? 'md' : 'lg'} style={styles.content}>
         {reason && (
           <Banner
             accent={reason === 'removalFailed' ? 'error' : 'primary'}
             message={t(`welcome.reasons.${reason}`)}
           />
         )}
-        <Card>
-          {BENEFITS.map(({ name, icon, accent }) => (
-            <Row key={name} gap="md">
-              <IconTile icon={icon} accent={accent} size={isShortScreen ? 32 : 40} />
-              <Column fill>
-                <AppText variant="bodyStrong">{t(`welcome.${name}.title`)}</AppText>
-                {!isShortScreen && (
-                  <AppText variant="caption" color="secondaryText">
-                    {t(`welcome.${name}.message`)}
-                  </AppText>
-                )}
-              </Column>
-            </Row>
-          ))}
-        </Card>
+        <BenefitsCard />
         <View style={styles.disclaimer}>
           <Footnote text={t('common:disclaimer')} />
         </View>
-        <Column gap="md">
+        <Column gap={isShortScreen ? 'sm' : 'md'}>
           <Button label={t('signUp.action')} onPress={() => router.navigate('/sign-up')} />
           <Button
             label={t('signIn.action')}

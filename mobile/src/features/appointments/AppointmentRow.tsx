@@ -8,6 +8,7 @@ import { Column } from '@/design/components/Layout';
 import { Touchable } from '@/design/components/Touchable';
 import { createStylesHook } from '@/design/theme';
 import { MAX_GRID_FONT_SCALE, spacing } from '@/design/tokens';
+import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import { getDayOfMonth } from '@/domain/dates';
 import type { Appointment } from '@/domain/entities';
 import { toLocalDate } from '@/domain/timeZones';
@@ -27,6 +28,7 @@ export function AppointmentRow({ appointment, isNext = false }: Props): ReactNod
   const { today, timeZone, formatDate, formatTime } = useLocale();
   const router = useRouter();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { id, scheduledAt, practiceName, note } = appointment;
   const date = toLocalDate(scheduledAt, timeZone);
   const isPast = date < today;
@@ -66,7 +68,7 @@ export function AppointmentRow({ appointment, isNext = false }: Props): ReactNod
           </AppText>
         )}
       </Column>
-      <Chevron />
+      {!isCompact && <Chevron />}
     </Touchable>
   );
 }

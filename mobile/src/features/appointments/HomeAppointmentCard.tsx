@@ -2,11 +2,9 @@ import { useRouter } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { PressableCard } from '@/design/components/Card';
 import { Chevron } from '@/design/components/Chevron';
 import { ListRow } from '@/design/components/ListRow';
-import { spacing } from '@/design/tokens';
 import { addDays } from '@/domain/dates';
 import type { Appointment } from '@/domain/entities';
 import { toLocalDate } from '@/domain/timeZones';
@@ -34,14 +32,8 @@ export function HomeAppointmentCard(): ReactNode {
   const title = appointment ? formatTitle(appointment) : t('appointment.none');
   const subtitle = t('home.openQuestions', { count: openQuestionCount });
   return (
-    <PressableCard
-      label={`${title}, ${subtitle}`}
-      onPress={() => router.navigate('/practice')}
-      style={styles.card}
-    >
-      <ListRow icon={Calendar} title={title} subtitle={subtitle} trailing={<Chevron />} />
+    <PressableCard label={`${title}, ${subtitle}`} onPress={() => router.navigate('/practice')}>
+      <ListRow isFlush icon={Calendar} title={title} subtitle={subtitle} trailing={<Chevron />} />
     </PressableCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +11,7 @@ import { getDayOfMonth, type LocalDate } from '@/domain/dates';
 import type { ScaleLevel } from '@/domain/entities';
 import { joinLabels } from '@/i18n/joinLabels';
 import { useLocale } from '@/providers/LocaleProvider';
+import { InjectionDot } from './InjectionDot';
 import { MOOD_ICONS } from './moodIcons';
 
 interface Props {
@@ -19,8 +22,10 @@ interface Props {
   onSelect: (date: LocalDate) => void;
 }
 
+/** A tap selects the day, and a tap on the selected day opens its check-in. */
 export function CalendarDay({ date, mood, hasInjection, isSelected, onSelect }: Props): ReactNode {
   const { t } = useTranslation('checkIns');
+  const router = useRouter();
   const styles = useStyles();
   const { colors } = useTheme();
   const { today, formatDate } = useLocale();
@@ -42,7 +47,10 @@ export function CalendarDay({ date, mood, hasInjection, isSelected, onSelect }: 
       aria-checked={isSelected}
       label={label}
       disabled={isDisabled}
-      onPress={() => onSelect(date)}
+      accessibilityHint={isSelected ? t(mood ? 'editForDay' : 'addForDay') : undefined}
+      onPress={() =>
+        isSelected ? router.navigate({ pathname: '/check-in', params: { date } }) : onSelect(date)
+      }
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View
@@ -61,6 +69,7 @@ export function CalendarDay({ date, mood, hasInjection, isSelected, onSelect }: 
           {getDayOfMonth(date)}
         </AppText>
         {MoodIcon && <MoodIcon size={20} color={isSelected ? colors.onAccent : colors.checkIn} />}
+        {isSelected && !mood && <Plus size={20} color={colors.onAccent} />}
       </View>
       {hasInjection && (
         <View style={styles.dotPosition}>
@@ -69,10 +78,6 @@ export function CalendarDay({ date, mood, hasInjection, isSelected, onSelect }: 
       )}
     </Touchable>
   );
-}
-
-export function InjectionDot(): ReactNode {
-  return <View style={useStyles().dot} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -91,12 +96,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   today: { borderColor: colors.checkIn },
   selectedDay: { backgroundColor: colors.checkIn },
   dotPosition: { position: 'absolute', top: 0, right: 0 },
-  dot: {
-    width: 13,
-    height: 13,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.injection,
-  },
 }));

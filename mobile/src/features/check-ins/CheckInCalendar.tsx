@@ -14,7 +14,8 @@ import { addMonths, getMonthStart, type LocalDate } from '@/domain/dates';
 import type { CheckIn } from '@/domain/entities';
 import { MIN_ENTRY_DATE } from '@/domain/limits';
 import { useLocale } from '@/providers/LocaleProvider';
-import { CalendarDay, InjectionDot } from './CalendarDay';
+import { CalendarDay } from './CalendarDay';
+import { InjectionLegend } from './InjectionLegend';
 
 interface Props {
   selectedDate: LocalDate;
@@ -74,7 +75,6 @@ export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSele
         ))}
       </Row>
       <Column role="radiogroup" aria-label={monthName}>
-        {' '}
         {weeks.map((week, weekIndex) => (
           <Row key={weekIndex}>
             {week.map((date, dayIndex) => (
@@ -93,12 +93,7 @@ export function CheckInCalendar({ selectedDate, checkIns, injectionDates, onSele
           </Row>
         ))}
       </Column>
-      <Row aria-hidden gap="xs" style={styles.legend}>
-        <InjectionDot />
-        <AppText variant="caption" color="secondaryText">
-          {t('injection')}
-        </AppText>
-      </Row>
+      <InjectionLegend style={styles.legend} />
     </Card>
   );
 }

@@ -14,6 +14,7 @@ import { DAYS_PER_WEEK } from '@/domain/calendarMonth';
 import { getDayOfMonth, listDates, type DateRange, type LocalDate } from '@/domain/dates';
 import type { CheckIn } from '@/domain/entities';
 import { useLocale } from '@/providers/LocaleProvider';
+import { InjectionLegend } from './InjectionLegend';
 
 interface Props {
   month: DateRange;
@@ -40,6 +41,7 @@ export function LevelCharts(props: Props): ReactNode {
         <>
           <LevelChart {...props} scale="mood" />
           <LevelChart {...props} scale="energy" />
+          <InjectionLegend />
         </>
       )}
     </Card>

@@ -1,12 +1,10 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/design/components/EmptyState';
 import { ErrorState } from '@/design/components/ErrorState';
 import { LoadingState } from '@/design/components/LoadingState';
 import type { QueryResult } from '@/design/components/QueryState';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useGoBack } from '../navigation/useGoBack';
+import { EntryMissingState } from './EntryMissingState';
 
 interface Props<Data> {
   /** Null data means that the entry does not exist. */
@@ -16,7 +14,6 @@ interface Props<Data> {
 
 /** Opens a form on the query's first fresh result and keeps that result, so that a sync cannot remove typed text. */
 export function FormLoader<Data>({ query, children }: Props<Data>): ReactNode {
-  const { t } = useTranslation();
   const goBack = useGoBack();
   const [initialData, setInitialData] = useState<Data | null>(null);
 
@@ -26,7 +23,7 @@ export function FormLoader<Data>({ query, children }: Props<Data>): ReactNode {
   function renderState(): ReactNode {
     if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
     if (query.data !== null || query.isFetching) return <LoadingState />;
-    return <EmptyState icon={SearchX} title={t('entryMissing.title')} message={t('entryMissing.message')} />;
+    return <EntryMissingState />;
   }
 
   return <ScrollScreen onClose={goBack}>{renderState()}</ScrollScreen>;

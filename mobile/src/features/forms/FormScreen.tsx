@@ -4,11 +4,11 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
-import { FieldError } from '@/design/components/FieldError';
 import { IconButton } from '@/design/components/IconButton';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useServices } from '@/providers/services';
 import { useGoBack } from '../navigation/useGoBack';
+import { FormErrorSummary } from './FormErrorSummary';
 import { useDiscardGuard } from './useDiscardGuard';
 
 /** `cancelled` keeps the form open: the user declined a confirmation. */
@@ -37,7 +37,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: Props<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const goBack = useGoBack();
   const closeWithoutPrompt = useDiscardGuard(isDirty);
   const [saveErrorMessage, setSaveErrorMessage] = useState<string | null>(null);
@@ -77,7 +77,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       footer={
         <>
           {saveErrorMessage !== null && <Banner accent="error" message={saveErrorMessage} />}
-          {Object.keys(errors).length > 0 && <FieldError message={t('checkFields')} />}
+          <FormErrorSummary control={form.control} />
           <Button label={saveLabel ?? t('save')} loading={isSubmitting} onPress={submitForm} />
         </>
       }

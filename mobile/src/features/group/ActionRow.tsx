@@ -57,6 +57,7 @@ export function ActionRow({ action, request, name = '', onPress }: Props): React
       icon={icon}
       accent={destructive ? 'error' : 'primary'}
       title={getText('label')}
+      trailing={false}
       onPress={startAction}
     />
   );

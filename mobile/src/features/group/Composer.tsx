@@ -9,7 +9,7 @@ import { IconButton } from '@/design/components/IconButton';
 import { Column, Row } from '@/design/components/Layout';
 import { LengthCounter } from '@/design/components/LengthCounter';
 import { createStylesHook, useTheme } from '@/design/theme';
-import { fonts, MIN_TARGET_SIZE, radii, spacing, textStyles } from '@/design/tokens';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing, textInputStyle } from '@/design/tokens';
 import { createTextInputSchema } from '@/domain/formSchemas';
 import { MAX_MESSAGE_LENGTH } from '@/domain/group';
 import { useGroupMutation } from '@/queries/group';
@@ -55,7 +55,7 @@ export function Composer({ onShareMilestone }: { onShareMilestone?: () => void }
             placeholder={t('label')}
             placeholderTextColor={colors.secondaryText}
             keyboardAppearance={colorScheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={draft}
             onChangeText={setDraft}
             onFocus={() => setIsFocused(true)}
@@ -92,16 +92,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   focusedFrame: { borderColor: colors.primary },
   input: {
+    ...textInputStyle,
     flex: 1,
-    minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     maxHeight: 3 * MIN_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    fontFamily: fonts.regular,
-    fontSize: textStyles.body.fontSize,
     color: colors.text,
   },
   spinner: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },

@@ -7,7 +7,7 @@ import type { Group, GroupPost } from '@/api/groupApi';
 import { AppText } from '@/design/components/AppText';
 import { EmptyState } from '@/design/components/EmptyState';
 import { Column } from '@/design/components/Layout';
-import { LoadingState } from '@/design/components/LoadingState';
+import { Spinner } from '@/design/components/Spinner';
 import { TabScrollView } from '@/design/components/TabScrollView';
 import { spacing } from '@/design/tokens';
 import { toLocalDate } from '@/domain/timeZones';
@@ -91,7 +91,7 @@ export function GroupFeed({ group, query, footer }: Props): ReactNode {
           </Column>
         )}
         ListHeaderComponent={<Column style={styles.row}>{footer}</Column>}
-        ListFooterComponent={isFetchingNextPage ? <LoadingState /> : undefined}
+        ListFooterComponent={isFetchingNextPage ? <Spinner /> : undefined}
         onEndReached={() => {
           if (hasNextPage && !isFetching) void fetchNextPage();
         }}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { Card } from '@/design/components/Card';
 import { confirmationSchema, createRequiredTextInputSchema } from '@/domain/formSchemas';
 import { inviteCodeSchema, MAX_GROUP_NAME_LENGTH } from '@/domain/group';
 import { useGroupMutation, type GroupRequest } from '@/queries/group';
@@ -29,12 +30,14 @@ export function CreateGroupScreen(): ReactNode {
       onSave={(body) => submitRequest((groupApi) => groupApi.createGroup(body))}
       describeError={useDescribeGroupError()}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('nameLabel')}
-        maxLength={MAX_GROUP_NAME_LENGTH}
-      />
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('nameLabel')}
+          maxLength={MAX_GROUP_NAME_LENGTH}
+        />
+      </Card>
       <RulesField control={form.control} name="acceptsRules" />
     </FormScreen>
   );
@@ -55,15 +58,17 @@ export function JoinGroupScreen(): ReactNode {
       onSave={(body) => submitRequest((groupApi) => groupApi.joinGroup(body))}
       describeError={useDescribeGroupError()}
     >
-      <FormTextField
-        control={form.control}
-        name="inviteCode"
-        label={t('codeLabel')}
-        hint={t('codeHint')}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="inviteCode"
+          label={t('codeLabel')}
+          hint={t('codeHint')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </Card>
       <RulesField control={form.control} name="acceptsRules" />
     </FormScreen>
   );
@@ -87,13 +92,15 @@ function RenameForm({ name }: { name: string }): ReactNode {
       onSave={(body) => submitRequest((groupApi) => groupApi.renameGroup(body))}
       describeError={useDescribeGroupError()}
     >
-      <FormTextField
-        autoFocus
-        control={form.control}
-        name="name"
-        label={t('nameLabel')}
-        maxLength={MAX_GROUP_NAME_LENGTH}
-      />
+      <Card>
+        <FormTextField
+          autoFocus
+          control={form.control}
+          name="name"
+          label={t('nameLabel')}
+          maxLength={MAX_GROUP_NAME_LENGTH}
+        />
+      </Card>
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
 import { useProfile } from '@/queries/profile';
 import type { FieldProps } from '../forms/fieldProps';
@@ -17,8 +18,10 @@ export function RulesField<Input extends FieldValues, Output>({
   return (
     <>
       <GroupRules />
-      <FormCheckboxField control={control} name={name} label={t('rules.accept')} />
-      <Footnote icon={Eye} text={t('displayNameNote', { name: displayName })} />
+      <Card gap="sm">
+        <FormCheckboxField control={control} name={name} label={t('rules.accept')} />
+        <Footnote icon={Eye} text={t('displayNameNote', { name: displayName })} />
+      </Card>
     </>
   );
 }

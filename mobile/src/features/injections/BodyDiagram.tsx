@@ -39,7 +39,12 @@ export function BodyDiagram(props: Props): ReactNode {
       <BodySilhouette />
       <Row aria-hidden justify="space-between" style={styles.sideLabels}>
         {SIDES.map((side) => (
-          <AppText key={side} variant="small" color="secondaryText">
+          <AppText
+            key={side}
+            variant="small"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          >
             {t(`diagram.${side}`)}
           </AppText>
         ))}

@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router';
+import Pill from 'lucide-react-native/icons/pill';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +8,7 @@ import { Badge } from '@/design/components/Badge';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { Column, Row } from '@/design/components/Layout';
+import { PillButton } from '@/design/components/PillButton';
 import { createStylesHook } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
 import type { DosePeriod } from '@/domain/dosePeriods';
@@ -19,19 +22,31 @@ const PERIODS_PER_PAGE = 20;
 
 export function DoseTimeline({ periods }: { periods: DosePeriod[] }): ReactNode {
   const { t } = useTranslation('injections');
+  const router = useRouter();
+  const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(INITIAL_PERIOD_COUNT);
   const visiblePeriods = periods.slice(-visibleCount).reverse();
+  const hasEarlierPeriods = periods.length > visibleCount;
   return (
-    <Card>
-      <AppText role="heading" variant="bodyStrong">
-        {t('dosePeriods.title')}
-      </AppText>
+    <Card gap="sm" style={hasEarlierPeriods && styles.expandableCard}>
+      <Row gap="sm" justify="space-between" wrap>
+        <AppText role="heading" variant="bodyStrong">
+          {t('dosePeriods.title')}
+        </AppText>
+        <PillButton
+          label={t('medications.title')}
+          accessibilityLabel={t('medications.manage')}
+          icon={Pill}
+          accent="injection"
+          onPress={() => router.navigate('/medications')}
+        />
+      </Row>
       <Column>
         {visiblePeriods.map((period, index) => (
           <PeriodRow key={index} period={period} isLast={index === visiblePeriods.length - 1} />
         ))}
       </Column>
-      {periods.length > visibleCount && (
+      {hasEarlierPeriods && (
         <Button
           variant="text"
           label={t('dosePeriods.showEarlier')}
@@ -79,6 +94,7 @@ function PeriodRow({ period, isLast }: { period: DosePeriod; isLast: boolean }):
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  expandableCard: { paddingBottom: spacing.xs },
   marker: {
     width: 14,
     height: 14,

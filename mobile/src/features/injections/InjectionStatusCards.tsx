@@ -10,6 +10,7 @@ import { Chevron } from '@/design/components/Chevron';
 import { Column, Row } from '@/design/components/Layout';
 import { ListCard } from '@/design/components/ListCard';
 import { ListRow } from '@/design/components/ListRow';
+import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import type { InjectionLog } from '@/domain/entities';
 import { getInjectionStatus, type MedicationSchedule } from '@/domain/injectionSchedule';
 import { joinLabels } from '@/i18n/joinLabels';
@@ -62,6 +63,7 @@ function InjectionStatusCard({
 }): ReactNode {
   const router = useRouter();
   const { today, timeZone } = useLocale();
+  const isCompact = useIsCompactLayout();
   const { id, name, defaultDose, intervalDays } = schedule.medication;
   const status = getInjectionStatus(schedule, today, timeZone);
   const { caption, title } = useInjectionStatusText(status);
@@ -87,11 +89,11 @@ function InjectionStatusCard({
             {caption}
           </AppText>
           <AppText variant={status.kind === 'none' ? 'bodyStrong' : 'cardTitle'}>{title}</AppText>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" numberOfLines={3}>
             {medicationText}
           </AppText>
         </Column>
-        <Chevron />
+        {!isCompact && <Chevron />}
       </Row>
     </PressableCard>
   );

@@ -8,12 +8,9 @@ import { CheckboxRow } from '@/design/components/CheckboxRow';
 import { Chip } from '@/design/components/Chip';
 import { IconTile } from '@/design/components/IconTile';
 import { Column, Row } from '@/design/components/Layout';
-import { CONTROL_HEIGHT } from '@/design/tokens';
-import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import { isSameDose } from '@/domain/dosePeriods';
 import type { Medication } from '@/domain/entities';
-import { MAX_TEXT_LENGTHS } from '@/domain/limits';
-import { FormTextField } from '../forms/FormTextField';
+import { DoseField } from './DoseField';
 import type { InjectionFormHandle } from './injectionFormSchema';
 
 export function MedicationDoseFields({
@@ -25,10 +22,10 @@ export function MedicationDoseFields({
 }): ReactNode {
   const { t } = useTranslation('injections');
   const { control } = form;
-  const isCompact = useIsCompactLayout();
   const [medicationId, dose] = useWatch({ control, name: ['medicationId', 'dose'] });
   const { field: defaultDoseField } = useController({ control, name: 'shouldUpdateDefaultDose' });
   const medication = medications.find(({ id }) => id === medicationId);
+  const hasChoice = medications.length > 1;
   const isNewDose =
     medication !== undefined && dose.trim() !== '' && !isSameDose(dose, medication.defaultDose);
 
@@ -39,20 +36,9 @@ export function MedicationDoseFields({
     form.setValue('shouldUpdateDefaultDose', false);
   }
 
-  const doseField = (
-    <FormTextField
-      control={control}
-      name="dose"
-      label={t('dose')}
-      maxLength={MAX_TEXT_LENGTHS.dose}
-      autoCapitalize="none"
-      autoCorrect={false}
-    />
-  );
-
   return (
     <Column gap="md">
-      {medications.length > 1 && (
+      {hasChoice && (
         <Row role="radiogroup" aria-label={t('medication')} gap="sm" wrap>
           {medications.map((option) => (
             <Chip
@@ -66,14 +52,12 @@ export function MedicationDoseFields({
           ))}
         </Row>
       )}
-      <Row gap="md" align="flex-end">
-        <Row gap="md" fill style={styles.medication}>
+      <DoseField control={control}>
+        <Row gap="md" style={styles.doseLabel}>
           <IconTile icon={Syringe} accent="injection" />
-          <AppText variant="bodyStrong">{medication?.name}</AppText>
+          <AppText variant="bodyStrong">{hasChoice ? t('dose') : medication?.name}</AppText>
         </Row>
-        {!isCompact && <Column style={styles.dose}>{doseField}</Column>}
-      </Row>
-      {isCompact && doseField}
+      </DoseField>
       {(isNewDose || defaultDoseField.value) && (
         <CheckboxRow
           label={t('makeDefaultDose', { dose })}
@@ -85,4 +69,4 @@ export function MedicationDoseFields({
   );
 }
 
-const styles = StyleSheet.create({ medication: { minHeight: CONTROL_HEIGHT }, dose: { width: 116 } });
+const styles = StyleSheet.create({ doseLabel: { maxWidth: '100%' } });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Badge } from '@/design/components/Badge';
 import { Card } from '@/design/components/Card';
 import { Column, Row } from '@/design/components/Layout';
+import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import type { InjectionSite } from '@/domain/entities';
 import { suggestSite, type SiteUsage } from '@/domain/siteRotation';
 import { useServices } from '@/providers/services';
@@ -22,6 +22,9 @@ export function SiteField({ form, usage }: { form: InjectionFormHandle; usage: S
   const suggestedSite = suggestSite(usage);
   const isSuggested = site === suggestedSite;
   const age = useSiteAge(usage, site ?? suggestedSite);
+  const caption = isSuggested && usage[site] ? t('diagram.leastRecentlyUsed') : age.sentence;
+  // A badge on a line of its own would move the diagram under the finger when it disappears.
+  const isCompact = useIsCompactLayout();
 
   function selectSite(nextSite: InjectionSite): void {
     haptics.playSelection();
@@ -30,20 +33,18 @@ export function SiteField({ form, usage }: { form: InjectionFormHandle; usage: S
 
   return (
     <Card>
-      <Row gap="sm" justify="space-between" wrap>
-        <Column style={styles.heading}>
+      <Row gap="sm">
+        <Column fill>
           <AppText variant="bodyStrong">{site ? t(`sites.${site}`) : t('noSite')}</AppText>
           {site && (
             <AppText variant="caption" color="secondaryText">
-              {isSuggested && usage[site] ? t('diagram.leastRecentlyUsed') : age.sentence}
+              {isSuggested && isCompact ? t('diagram.suggestion') : caption}
             </AppText>
           )}
         </Column>
-        {isSuggested && <Badge accent="injection" label={t('diagram.suggestion')} />}
+        {isSuggested && !isCompact && <Badge accent="injection" label={t('diagram.suggestion')} />}
       </Row>
       <BodyDiagram usage={usage} selectedSite={site} onSelect={selectSite} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ heading: { maxWidth: '100%' } });

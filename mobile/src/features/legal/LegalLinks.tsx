@@ -13,7 +13,7 @@ export function LegalLinks(): ReactNode {
   const { t } = useTranslation('legal');
   const router = useRouter();
   return (
-    <Row justify="center" wrap>
+    <Row justify="space-evenly" wrap style={styles.links}>
       {LEGAL_DOCUMENTS.map(({ name }) => (
         <Touchable
           key={name}
@@ -32,5 +32,6 @@ export function LegalLinks(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  links: { marginHorizontal: -spacing.md },
+  link: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

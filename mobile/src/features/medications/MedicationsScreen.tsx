@@ -6,6 +6,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/design/components/Button';
+import { Chevron } from '@/design/components/Chevron';
 import { EmptyState } from '@/design/components/EmptyState';
 import { IconButton } from '@/design/components/IconButton';
 import { Column, Row } from '@/design/components/Layout';
@@ -82,6 +83,7 @@ function MedicationList({ title, medications }: { title: string; medications: Me
                   medication.defaultDose,
                   t('intervalDays', { count: medication.intervalDays }),
                 ])}
+                trailing={!medication.archived && <Chevron />}
                 onPress={() => router.navigate(`/medications/${medication.id}`)}
               />
             </Column>

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { useConfirm } from '@/design/components/ConfirmProvider';
-import { Footnote } from '@/design/components/Footnote';
 import type { MedicationData } from '@/domain/entities';
 import { useAccountManager } from '@/providers/account';
 import { useServices } from '@/providers/services';
 import { useCompleteOnboarding } from '@/queries/completeOnboarding';
+import { FormErrorSummary } from '../forms/FormErrorSummary';
 import { MedicationFields, useMedicationForm } from '../medications/MedicationFields';
 import { ReminderFields, type ReminderValues } from '../reminders/ReminderFields';
+import { ReminderPreview } from '../reminders/ReminderPreview';
 import { ProfileFields, useProfileForm, type ProfileFormOutput } from '../settings/ProfileFields';
 import { CONSENT_VERSION, ConsentFields, useConsentForm } from './ConsentFields';
 import { OnboardingStep, STEP_NAMES, type StepName } from './OnboardingStep';
@@ -90,8 +91,7 @@ export function OnboardingScreen(): ReactNode {
       fields: (
         <>
           <ReminderFields values={answers} onChange={(changes) => setAnswers({ ...answers, ...changes })} />
-          <Footnote text={t('reminders:discretionNote')} />
-          {completion.isError && <Banner accent="error" message={t('common:saveFailed')} />}
+          {answers.reminderEnabled && <ReminderPreview time={answers.reminderTime} />}
         </>
       ),
       submitStep: () => completion.mutate(answers),
@@ -103,11 +103,15 @@ export function OnboardingScreen(): ReactNode {
       name={stepName}
       onBack={() => void goBack()}
       footer={
-        <Button
-          label={t(stepName === 'reminder' ? 'finish' : 'common:continue')}
-          loading={completion.isPending || completion.isSuccess}
-          onPress={steps[stepName].submitStep}
-        />
+        <>
+          {stepName === 'consent' && <FormErrorSummary control={consentForm.control} />}
+          {completion.isError && <Banner accent="error" message={t('common:saveFailed')} />}
+          <Button
+            label={t(stepName === 'reminder' ? 'finish' : 'common:continue')}
+            loading={completion.isPending || completion.isSuccess}
+            onPress={steps[stepName].submitStep}
+          />
+        </>
       }
     >
       {steps[stepName].fields}

@@ -6,10 +6,10 @@ import { AppText } from '@/design/components/AppText';
 import { Touchable } from '@/design/components/Touchable';
 import { useTheme } from '@/design/theme';
 import { MAX_GRID_FONT_SCALE, radii, spacing } from '@/design/tokens';
-import type { Photo } from '@/domain/photos';
-import { getPhotoStatus } from '@/domain/photos';
+import { getPhotoStatus, type Photo } from '@/domain/photos';
 import { toLocalDate } from '@/domain/timeZones';
 import { joinLabels } from '@/i18n/joinLabels';
+import { formatRecentDate } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
 import { PhotoFrame } from './PhotoFrame';
 import { PhotoImage } from './PhotoImage';
@@ -18,13 +18,13 @@ import { PHOTO_STATUS_STYLES } from './photoStatusStyles';
 export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
   const { t } = useTranslation('photos');
   const { colors } = useTheme();
-  const { formatDate, timeZone } = useLocale();
+  const locale = useLocale();
   const router = useRouter();
-  const date = toLocalDate(photo.takenAt, timeZone);
+  const date = toLocalDate(photo.takenAt, locale.timeZone);
   const status = getPhotoStatus(photo);
   const { icon: StatusIcon, accent } = PHOTO_STATUS_STYLES[status];
   const label = joinLabels(
-    [t('photoOf', { date: formatDate(date, 'dayMonthYear') }), photo.caption, t(`statuses.${status}`)],
+    [t('photoOf', { date: locale.formatDate(date, 'dayMonthYear') }), photo.caption, t(`statuses.${status}`)],
     ', ',
   );
 
@@ -42,7 +42,7 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
         align="center"
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       >
-        {formatDate(date, 'dayMonth')}
+        {formatRecentDate(date, 'shortDayMonth', locale)}
       </AppText>
     </Touchable>
   );

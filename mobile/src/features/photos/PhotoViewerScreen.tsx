@@ -2,7 +2,6 @@ import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -10,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/design/components/AppText';
-import { EmptyState } from '@/design/components/EmptyState';
 import { ErrorState } from '@/design/components/ErrorState';
 import { IconButton } from '@/design/components/IconButton';
 import { Row } from '@/design/components/Layout';
@@ -24,6 +22,7 @@ import { toLocalDate } from '@/domain/timeZones';
 import { formatRecentDate } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
 import { usePhotos } from '@/queries/photos';
+import { EntryMissingState } from '../forms/EntryMissingState';
 import { useGoBack } from '../navigation/useGoBack';
 import { PhotoDetails } from './PhotoDetails';
 import { PhotoPager } from './PhotoPager';
@@ -63,12 +62,7 @@ function PhotoViewer({ photos, initialId }: { photos: Photo[]; initialId: string
   if (!photo) {
     return (
       <ScrollScreen onClose={goBack}>
-        <EmptyState
-          icon={ImageOff}
-          accent="photo"
-          title={t('common:entryMissing.title')}
-          message={t('common:entryMissing.message')}
-        />
+        <EntryMissingState />
       </ScrollScreen>
     );
   }

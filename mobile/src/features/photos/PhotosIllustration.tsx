@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
+import { ILLUSTRATION_SIZE, IllustrationFrame } from '@/design/components/IllustrationFrame';
 import { useTheme } from '@/design/theme';
 import { radii } from '@/design/tokens';
 
@@ -27,8 +28,8 @@ function PortraitCard({ transform }: { transform: string }): ReactNode {
 export function PhotosIllustration(): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Svg width={176} height={168}>
+    <IllustrationFrame>
+      <Svg width={176} height={ILLUSTRATION_SIZE}>
         <Circle cx={84} cy={84} r={84} fill={colors.photoTint} />
         <PortraitCard transform="translate(58 90) rotate(-9)" />
         <PortraitCard transform="translate(116 82) rotate(7)" />
@@ -36,7 +37,7 @@ export function PhotosIllustration(): ReactNode {
       <View style={[styles.lock, { backgroundColor: colors.photo }]}>
         <Lock size={22} color={colors.onAccent} />
       </View>
-    </View>
+    </IllustrationFrame>
   );
 }
 

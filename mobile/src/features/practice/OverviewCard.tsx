@@ -9,11 +9,11 @@ import { Card } from '@/design/components/Card';
 import { Divider } from '@/design/components/Divider';
 import { Column } from '@/design/components/Layout';
 import { ListRow } from '@/design/components/ListRow';
-import { AppointmentRow } from '@/features/appointments/AppointmentRow';
 import { formatRecentDate } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useProfile } from '@/queries/profile';
 import type { PracticeOverview } from '@/queries/report';
+import { AppointmentRow } from '../appointments/AppointmentRow';
 import { FigureRow } from './FigureRow';
 
 export function OverviewCard({ overview }: { overview: PracticeOverview }): ReactNode {
@@ -38,6 +38,7 @@ export function OverviewCard({ overview }: { overview: PracticeOverview }): Reac
         <AppointmentRow appointment={nextAppointment} isNext />
       ) : (
         <ListRow
+          isFlush
           icon={CalendarPlus}
           title={t('appointment.none')}
           subtitle={t('appointment.addNext')}

@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Pill from 'lucide-react-native/icons/pill';
 import Share from 'lucide-react-native/icons/share';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/design/components/AppText';
@@ -12,7 +11,6 @@ import { ListRow } from '@/design/components/ListRow';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { Section } from '@/design/components/Section';
 import { useServices } from '@/providers/services';
-import { useProfile } from '@/queries/profile';
 import { AccountExitSettings } from '../account/AccountExitSettings';
 import { AccountSettings } from '../account/AccountSettings';
 import { GroupSettings } from '../group/GroupSettings';
@@ -20,21 +18,17 @@ import { LegalSettings } from '../legal/LegalSettings';
 import { useGoBack } from '../navigation/useGoBack';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { DisplaySettings } from './DisplaySettings';
+import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'injections']);
   const router = useRouter();
   const { buildConfig } = useServices();
-  const { displayName } = useProfile();
+
   return (
     <ScrollScreen title={t('title')} onBack={useGoBack()}>
+      <ProfileCard />
       <ListCard>
-        <ListRow
-          icon={UserRound}
-          title={displayName}
-          subtitle={t('profile.summary')}
-          onPress={() => router.navigate('/profile')}
-        />
         <ListRow
           icon={Pill}
           accent="injection"

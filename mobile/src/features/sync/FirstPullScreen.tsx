@@ -8,9 +8,9 @@ import { AppText } from '@/design/components/AppText';
 import { Button } from '@/design/components/Button';
 import { EmptyState } from '@/design/components/EmptyState';
 import { Column } from '@/design/components/Layout';
-import { LoadingState } from '@/design/components/LoadingState';
 import { ProgressBar } from '@/design/components/ProgressBar';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
+import { Spinner } from '@/design/components/Spinner';
 import { spacing } from '@/design/tokens';
 import { useAccount } from '@/providers/account';
 import { useSyncStatus } from '@/queries/sync';
@@ -23,18 +23,15 @@ export function FirstPullScreen(): ReactNode {
   const { isSyncing, errorCode, progress } = useSyncStatus();
   const describeError = useDescribeRequestError();
 
+  function describeFailure(code: NonNullable<typeof errorCode>): string {
+    if (code === 'storage_error') return t('conditions.storageError.message');
+    return code === 'offline' ? t('firstPull.offline') : describeError(new ApiError(code));
+  }
+
   return (
     <ScrollScreen footer={<SignOutButton />}>
       {errorCode ? (
-        <EmptyState
-          icon={CloudOff}
-          title={t('firstPull.errorTitle')}
-          message={
-            errorCode === 'storage_error'
-              ? t('conditions.storageError.message')
-              : describeError(new ApiError(errorCode))
-          }
-        >
+        <EmptyState icon={CloudOff} title={t('firstPull.errorTitle')} message={describeFailure(errorCode)}>
           <Button label={t('common:retry')} loading={isSyncing} onPress={syncEngine.requestSync} />
         </EmptyState>
       ) : (
@@ -50,7 +47,7 @@ export function FirstPullScreen(): ReactNode {
               </AppText>
             </Column>
           ) : (
-            <LoadingState />
+            <Spinner />
           )}
         </EmptyState>
       )}
@@ -58,4 +55,4 @@ export function FirstPullScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ progress: { width: 240, paddingVertical: spacing.xxl } });
+const styles = StyleSheet.create({ progress: { width: 240, paddingVertical: spacing.md } });

@@ -71,6 +71,13 @@ export function SyncScreen(): ReactNode {
         </Row>
         <AppText color="secondaryText">{message}</AppText>
       </Card>
+      {rejectedChanges.length > 0 && (
+        <Section title={t('rejected.title')}>
+          {rejectedChanges.map((change) => (
+            <RejectedChangeCard key={change.id} change={change} />
+          ))}
+        </Section>
+      )}
       <QueryState query={useSyncOverview()}>
         {({ lastSyncedAt, waitingCount, pendingUploadCount }) => (
           <ListCard>
@@ -83,13 +90,7 @@ export function SyncScreen(): ReactNode {
           </ListCard>
         )}
       </QueryState>
-      {rejectedChanges.length > 0 && (
-        <Section title={t('rejected.title')}>
-          {rejectedChanges.map((change) => (
-            <RejectedChangeCard key={change.id} change={change} />
-          ))}
-        </Section>
-      )}
+
       <Footnote icon={Lock} text={t('footnote')} />
     </ScrollScreen>
   );

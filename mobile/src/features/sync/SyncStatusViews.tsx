@@ -60,4 +60,4 @@ export function SyncRow(): ReactNode {
   return <ListRow icon={icon} title={t('title')} subtitle={title} onPress={() => router.navigate('/sync')} />;
 }
 
-const styles = StyleSheet.create({ indicator: { padding: spacing.sm } });
+const styles = StyleSheet.create({ indicator: { paddingTop: spacing.xl, paddingHorizontal: spacing.sm } });

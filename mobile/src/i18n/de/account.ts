@@ -95,7 +95,10 @@ export const accountCatalog: Catalog['account'] = {
     retryFailed:
       'Es klappt noch immer nicht. Starte dein Handy neu und such nach einem Update, aber deinstalliere die App nicht. Wir helfen dir unter {{email}}.',
   },
-  security: { title: 'Anmeldung und Sicherheit', unavailable: 'Gerade nicht erreichbar' },
+  security: {
+    title: 'Anmeldung und Sicherheit',
+    offlineHint: 'Sobald du online bist, kannst du hier deine Zugangsdaten ändern.',
+  },
   reauthentication: {
     title: 'Bestätige, dass du es bist',
     passkeyHint: 'Dein Handy fragt im nächsten Schritt nach deinem Passkey.',

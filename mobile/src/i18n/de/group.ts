@@ -3,8 +3,7 @@ import type { Catalog } from '../en';
 export const groupCatalog: Catalog['group'] = {
   intro: {
     title: 'Gemeinsam geht es leichter',
-    message:
-      'Eine private Runde mit bis zu {{maxCount}} Menschen, die einander Mut machen. Nur auf Einladung und ganz freiwillig.',
+    message: 'Bis zu {{maxCount}} Menschen machen sich Mut. Privat und nur auf Einladung.',
     visibleTitle: 'Das sieht die Gruppe',
     visible: 'Deinen Namen, deine Nachrichten und, wenn du willst, Etappen in Prozent',
     privateTitle: 'Das sieht sie nie',
@@ -44,7 +43,7 @@ export const groupCatalog: Catalog['group'] = {
       text: 'Was andere teilen, bleibt in der Gruppe.',
     },
     advice: {
-      title: 'Gib keinen medizinischen Rat',
+      title: 'Kein medizinischer Rat',
       text: 'Fragen zu Dosis und Medikamenten gehören in die Praxis.',
     },
   },

@@ -8,7 +8,7 @@ export const injectionsCatalog: Catalog['injections'] = {
   deleteTitle: 'Diese Injektion löschen?',
   medication: 'Medikament',
   dose: 'Dosis',
-  makeDefaultDose: '{{dose}} ab jetzt als übliche Dosis verwenden',
+  makeDefaultDose: '{{dose}} als übliche Dosis merken',
   site: 'Einstichstelle',
   noSite: 'Keine Stelle angegeben',
   sites: {
@@ -42,7 +42,7 @@ export const injectionsCatalog: Catalog['injections'] = {
     noneCaption: 'Noch keine Injektion',
     upcoming: '{{day}}, {{when}}',
     dueToday: 'Heute geplant',
-    overdueCaption: 'Injektion noch nicht eingetragen',
+    overdueCaption: 'Noch nicht eingetragen',
     overdue: 'War {{when}} geplant',
     loggedToday: 'Heute eingetragen',
     loggedTodayCaption: 'Nächste: {{date}}',
@@ -58,7 +58,7 @@ export const injectionsCatalog: Catalog['injections'] = {
     message: 'Leg das Medikament an, das dir verordnet wurde, oder hol eines aus dem Archiv zurück.',
   },
   dosePeriods: {
-    title: 'Dein Dosisverlauf',
+    title: 'Dosisverlauf',
     range: '{{startDate}} – {{endDate}}',
     since: 'seit {{startDate}}',
     injectionCount_one: '{{count}} Injektion',

@@ -22,7 +22,6 @@ export const onboardingCatalog: Catalog['onboarding'] = {
   medication: { title: 'Dein Medikament', message: 'Trag ein, was dir deine Praxis verordnet hat.' },
   reminder: {
     title: 'Eine sanfte Erinnerung',
-    message:
-      'Etappe sagt dir Bescheid, wenn eine Injektion ansteht. Dafür fragt dich dein Handy gleich, ob du Mitteilungen erlaubst.',
+    message: 'Dein Handy fragt gleich, ob du Mitteilungen erlaubst.',
   },
 };

@@ -28,12 +28,11 @@ export const photosCatalog: Catalog['photos'] = {
     label: 'Speicherort des Fotos',
     device: {
       title: 'Nur auf dem Gerät',
-      message:
-        'Wird nie hochgeladen und geht mit diesem Gerät verloren. Mit einem Export nimmst du es auf ein neues Handy mit.',
+      message: 'Wird nie hochgeladen. Ohne Export geht es mit dem Handy verloren.',
     },
     cloud: {
       title: 'Cloud',
-      message: 'Liegt verschlüsselt auf unserem Server in Deutschland, für all deine Handys.',
+      message: 'Verschlüsselt in Deutschland gespeichert, für all deine Handys.',
     },
   },
   statuses: {

@@ -9,6 +9,7 @@ export const remindersCatalog: Catalog['reminders'] = {
   enabled: 'Erinnere mich',
   enabledHint: 'Am Tag der Injektion und noch einmal am Morgen danach',
   time: 'Uhrzeit der Erinnerung',
+  preview: 'So sieht sie aus',
   discretionNote: 'Eine Erinnerung nennt nie dein Medikament oder deine Therapie.',
   next: 'Nächste Erinnerung: {{date}}, {{time}}',
   noneScheduled: 'Die nächste Erinnerung wird geplant, sobald du eine Injektion einträgst.',

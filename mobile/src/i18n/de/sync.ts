@@ -76,6 +76,7 @@ export const syncCatalog: Catalog['sync'] = {
     title: 'Dein Tagebuch wird geladen',
     message: 'Das ist nur einmal nötig. Danach geht alles auch ohne Verbindung.',
     progress: '{{receivedCount}} von {{totalCount}} Einträgen',
+    offline: 'Keine Verbindung. Sobald du wieder online bist, geht es von selbst weiter.',
     errorTitle: 'Dein Tagebuch ist noch nicht da',
   },
 };

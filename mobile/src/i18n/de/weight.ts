@@ -16,8 +16,7 @@ export const weightCatalog: Catalog['weight'] = {
   since: 'seit {{date}}',
   sinceStart: 'seit Beginn',
   empty: {
-    message:
-      'Trag dein Gewicht ein, wann immer es dir passt. Ab dem zweiten Eintrag siehst du hier deinen Verlauf.',
+    message: 'Trag dein Gewicht ein, wann immer es dir passt. Hier entsteht dann dein Verlauf.',
     action: 'Erstes Gewicht eintragen',
     import: 'Aus Datei importieren',
   },
@@ -31,6 +30,13 @@ export const weightCatalog: Catalog['weight'] = {
   chart: {
     period: 'Zeitraum',
     periods: { '4W': '4W', '3M': '3M', '6M': '6M', '1Y': '1J', all: 'Alle' },
+    periodNames: {
+      '4W': '4 Wochen',
+      '3M': '3 Monate',
+      '6M': '6 Monate',
+      '1Y': '1 Jahr',
+      all: 'Gesamter Zeitraum',
+    },
     notEnoughData: 'Zu wenige Daten für ein Diagramm',
     notEnoughDataHint: 'Es erscheint ab zwei Einträgen in diesem Zeitraum.',
     summary:

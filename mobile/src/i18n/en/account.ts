@@ -91,7 +91,10 @@ export const accountCatalog = {
     retryFailed:
       'It still does not open. Restart your phone and look for an app update, but do not uninstall the app. We can help at {{email}}.',
   },
-  security: { title: 'Sign-in and security', unavailable: 'Not available right now' },
+  security: {
+    title: 'Sign-in and security',
+    offlineHint: 'Once you are online, you can change your sign-in details here.',
+  },
   reauthentication: {
     title: 'Confirm it’s you',
     passkeyHint: 'Your phone asks for your passkey in the next step.',

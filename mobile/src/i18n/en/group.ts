@@ -1,8 +1,7 @@
 export const groupCatalog = {
   intro: {
     title: 'Easier together',
-    message:
-      'A private circle of up to {{maxCount}} people who encourage each other. By invitation only, and entirely optional.',
+    message: 'Up to {{maxCount}} people cheer each other on. Private and by invitation only.',
     visibleTitle: 'The group sees',
     visible: 'Your name, your messages and, if you like, milestones in percent',
     privateTitle: 'The group never sees',

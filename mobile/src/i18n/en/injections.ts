@@ -6,7 +6,7 @@ export const injectionsCatalog = {
   deleteTitle: 'Delete this injection?',
   medication: 'Medication',
   dose: 'Dose',
-  makeDefaultDose: 'Use {{dose}} as my usual dose from now on',
+  makeDefaultDose: 'Keep {{dose}} as my usual dose',
   site: 'Injection site',
   noSite: 'No site recorded',
   sites: {
@@ -40,7 +40,7 @@ export const injectionsCatalog = {
     noneCaption: 'No injections yet',
     upcoming: '{{day}}, {{when}}',
     dueToday: 'Due today',
-    overdueCaption: 'Injection not logged yet',
+    overdueCaption: 'Not logged yet',
     overdue: 'Was due {{when}}',
     loggedToday: 'Logged today',
     loggedTodayCaption: 'Next: {{date}}',

@@ -19,7 +19,6 @@ export const onboardingCatalog = {
   medication: { title: 'Your medication', message: 'Enter what your doctor prescribed.' },
   reminder: {
     title: 'A gentle reminder',
-    message:
-      'Etappe can tell you when an injection is planned. For that, your phone will ask you to allow notifications.',
+    message: 'Your phone will ask you to allow notifications.',
   },
 };

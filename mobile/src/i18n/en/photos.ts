@@ -25,7 +25,7 @@ export const photosCatalog = {
     label: 'Where to keep the photo',
     device: {
       title: 'Device only',
-      message: 'Never uploaded, so it is lost if this device is lost. An export takes it to a new phone.',
+      message: 'Never uploaded. Without an export, it is lost if this device is lost.',
     },
     cloud: { title: 'Cloud', message: 'Stored encrypted on our server in Germany, for all your phones.' },
   },

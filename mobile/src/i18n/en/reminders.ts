@@ -7,6 +7,7 @@ export const remindersCatalog = {
   enabled: 'Remind me',
   enabledHint: 'On the injection day, and once more the next morning',
   time: 'Reminder time',
+  preview: 'What it looks like',
   discretionNote: 'A reminder never names your medication or your therapy.',
   next: 'Next reminder: {{date}}, {{time}}',
   noneScheduled: 'The next reminder is planned as soon as you log an injection.',

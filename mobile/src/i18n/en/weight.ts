@@ -28,6 +28,7 @@ export const weightCatalog = {
   chart: {
     period: 'Period',
     periods: { '4W': '4W', '3M': '3M', '6M': '6M', '1Y': '1Y', all: 'All' },
+    periodNames: { '4W': '4 weeks', '3M': '3 months', '6M': '6 months', '1Y': '1 year', all: 'All time' },
     notEnoughData: 'Not enough data for a chart',
     notEnoughDataHint: 'A chart needs two entries in this period.',
     summary:

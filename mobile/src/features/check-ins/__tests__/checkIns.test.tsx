@@ -60,6 +60,15 @@ test('adds a past day from the calendar', async () => {
   expect(await database.select().from(checkIns)).toMatchObject([{ date: '2026-12-21' }]);
 });
 
+test('a tap on the selected day opens its form', async () => {
+  await renderApp({ initialUrl: CALENDAR_URL });
+  await press(/^7 January 2027/, 'radio');
+
+  await press(/^7 January 2027/, 'radio');
+
+  expect(await screen.findByRole('heading', { name: 'Check-in · Yesterday' })).toBeOnTheScreen();
+});
+
 test('deletes a past check-in', async () => {
   const { database } = await renderApp({
     initialUrl: '/check-in?date=2027-01-02',

@@ -31,6 +31,15 @@ test('requires the disclaimer and the consent', async () => {
   expect(await screen.findAllByText('Please confirm this to continue.')).toHaveLength(2);
 });
 
+test('points out a missing consent beside Continue', async () => {
+  await renderApp({ isOnboarded: false });
+  await press(/^I understand/, 'checkbox');
+
+  await press('Continue');
+
+  expect(await screen.findByText('Please check the marked fields.')).toBeOnTheScreen();
+});
+
 test('Back keeps what was typed', async () => {
   await advanceToProfileStep();
   await fill('Your name', 'Anna');

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Accent } from '../theme';
-import { spacing } from '../tokens';
-import { useIsShortScreen } from '../useIsShortScreen';
-import { AppText } from './AppText';
-import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { AppText } from '@/design/components/AppText';
+import { IconTile } from '@/design/components/IconTile';
+import { Column } from '@/design/components/Layout';
+import type { Accent } from '@/design/theme';
+import { spacing } from '@/design/tokens';
+import { useIsShortScreen } from '@/design/useIsShortScreen';
 
 interface Props {
   icon: LucideIcon;
