@@ -77,7 +77,7 @@ export const accountScenarios: Scenarios = {
     await phone.setOnline(false);
     await phone.launch('/settings');
     await pressRow(phone, t('account:security.title'));
-    await waitForText(phone, t('account:security.unavailable'));
+    await waitForText(phone, t('account:security.offlineHint'));
     await capture(phone, 'account-security-offline');
     await phone.press(t('back'));
     await pressRow(phone, t('account:deletion.title'));

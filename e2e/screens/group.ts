@@ -99,6 +99,13 @@ export const groupScenarios: Scenarios = {
     await phone.launch('/group');
     await expect(page.getByText(t('account:errors.service_unavailable'))).toBeVisible();
     await capture(phone, 'group-error');
+
+    // The request stays unanswered.
+    await page.route(`${API_URL}/group`, () => undefined);
+    await phone.launch('/group');
+    await expect(page.getByRole('heading', { name: t('tabs.group'), exact: true })).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture(phone, 'group-loading');
   },
 
   async 'group: full, then removed'({ openPhone, capture, t, language }) {
