@@ -43,7 +43,7 @@ export const legalCatalog: Catalog['legal'] = {
       },
       {
         title: 'Gruppen',
-        text: 'Trittst du einer Gruppe bei, sehen die Mitglieder deinen Anzeigenamen, deine Beiträge und, wenn du es einschaltest, deine Gewichtsveränderung in Prozent. Meldet ein Mitglied einen Beitrag, erhalten wir seinen Text per E-Mail und behalten ihn, bis wir ihn geprüft haben. Wir speichern auch, wen du blockierst. Verlässt du die Gruppe, werden deine Beiträge gelöscht. Rechtsgrundlage ist die Einwilligung, die du mit Beitritt, Beitrag und dem Einschalten des Teilens gibst (Art. 9 Abs. 2 lit. a DSGVO).',
+        text: 'Trittst du einer Gruppe bei, sehen die Mitglieder deinen Anzeigenamen, deine Beiträge und, wenn du es einschaltest, deine Gewichts\u00ADveränderung in Prozent. Meldet ein Mitglied einen Beitrag, erhalten wir seinen Text per E-Mail und behalten ihn, bis wir ihn geprüft haben. Wir speichern auch, wen du blockierst. Verlässt du die Gruppe, werden deine Beiträge gelöscht. Rechtsgrundlage ist die Einwilligung, die du mit Beitritt, Beitrag und dem Einschalten des Teilens gibst (Art. 9 Abs. 2 lit. a DSGVO).',
       },
       {
         title: 'Technische Daten',

@@ -48,7 +48,7 @@ test('explains an unknown code', async () => {
 });
 
 test('shares the invite code', async () => {
-  const shareText = jest.fn();
+  const shareText = jest.fn().mockResolvedValue(undefined);
   const { inviteCode } = await renderGroup({
     role: 'owner',
     services: { ...createFakeServices(), shareText },
