@@ -56,7 +56,7 @@ async fn responses_forbid_caching() {
 }
 
 #[tokio::test]
-async fn request_id_of_response_is_logged_with_route_pattern() {
+async fn failed_request_is_logged_with_its_id_and_route_pattern() {
     let app = TestApp::start().await;
 
     let response = app.anonymous.get(&format!("/photos/{}", Uuid::new_v4())).await;
@@ -95,7 +95,7 @@ async fn json_routes_refuse_malformed_body() {
 #[tokio::test]
 async fn request_id_of_client_is_replaced() {
     let app = TestApp::start().await;
-    let request = app.anonymous.build_request(Method::GET, "/health/live").header("x-request-id", "client-text");
+    let request = app.anonymous.build_request(Method::GET, "/account").header("x-request-id", "client-text");
 
     let response = send_request(request).await;
 
