@@ -88,6 +88,18 @@ async fn delete_account_accepts_id_or_address() {
 }
 
 #[tokio::test]
+async fn delete_account_logs_user_id_for_restore_procedure() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+
+    let output = run_command(create_command(&app.database).args(["delete-account", &phone.email])).await.unwrap();
+
+    let log_entries: Value = output.lines().flat_map(serde_json::from_str::<Value>).collect();
+    let expected_fields = json!({ "message": "account deleted", "user_id": phone.user_id });
+    assert!(collect_values(&log_entries, "/fields").contains(&expected_fields), "{output}");
+}
+
+#[tokio::test]
 async fn delete_account_fails_for_unknown_account() {
     let app = TestApp::start().await;
 

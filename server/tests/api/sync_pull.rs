@@ -30,6 +30,17 @@ async fn timestamps_are_normalised_to_utc_milliseconds() {
 }
 
 #[tokio::test]
+async fn records_of_different_entities_are_in_order_of_receipt() {
+    let app = TestApp::start().await;
+    let phone = app.create_user().await;
+    let records = json!(["question", "weight_entry", "question"].map(|entity| phone.create_record(entity, json!({}))));
+
+    phone.push_changes(records.clone()).await;
+
+    assert_eq!(phone.pull_records().await, records);
+}
+
+#[tokio::test]
 async fn old_change_pushed_late_follows_cursor() {
     let app = TestApp::start().await;
     let phone = app.create_user().await;
