@@ -28,3 +28,9 @@ test.each([
 test('both languages use the same placeholders', () => {
   expect(listPlaceholders(de)).toEqual(listPlaceholders(en));
 });
+
+test('the German catalog never addresses the user formally', () => {
+  const formalAddress = /[a-zäöüß,] (Sie|Ihnen|Ihre?[mnrs]?)\b/;
+
+  expect(listMessages(de).filter(([, message]) => formalAddress.test(message))).toEqual([]);
+});

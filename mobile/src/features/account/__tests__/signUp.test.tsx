@@ -4,8 +4,7 @@ import { createFakeAccount, TEST_EMAIL } from '@/testing/fakeAccount';
 import { launchApp } from '@/testing/renderApp';
 import { fill, press } from '@/testing/userActions';
 import { TEST_PASSWORD } from '@etappe/dev/accounts/createAccount';
-import type { FakeServices } from '@etappe/dev/fakes/fakeServices';
-import { createFakeServices } from '@etappe/dev/fakes/fakeServices';
+import { createFakeServices, type FakeServices } from '@etappe/dev/fakes/fakeServices';
 import { findUserByEmail } from '@etappe/dev/fakes/server/fakeServer';
 import { readLatestCode } from '@etappe/dev/fakes/server/verifications';
 
@@ -30,11 +29,16 @@ test('the e-mailed code creates the account and leads to onboarding', async () =
   expect(await screen.findAllByRole('checkbox')).toHaveLength(2);
 });
 
-test('shows an invalid address and a short password beside their fields', async () => {
-  await submitSignUp('anna@example', 'too short');
+test('rejects an invalid address', async () => {
+  await submitSignUp('anna@example');
 
   expect(await screen.findByText('Enter a valid e-mail address.')).toBeOnTheScreen();
-  expect(screen.getByText('Use at least 10 characters.')).toBeOnTheScreen();
+});
+
+test('rejects a password of 9 characters', async () => {
+  await submitSignUp(TEST_EMAIL, 'too short');
+
+  expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
 });
 
 test('an address that has an account gets the same screen, and no code works', async () => {

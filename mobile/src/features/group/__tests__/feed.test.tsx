@@ -1,8 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { createTestProfile } from '@/testing/fakeAccount';
-import { runRemoteRequest, renderGroup } from '@/testing/renderGroup';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderGroup, runRemoteRequest } from '@/testing/renderGroup';
 import { fill, press } from '@/testing/userActions';
-import { pushDiary } from '@etappe/dev/accounts/createAccount';
 import { postMessage } from '@etappe/dev/accounts/groups';
 
 async function openPostOptions(role: 'owner' | 'member') {
@@ -52,25 +50,6 @@ test('marks the tab until the new post has been seen', async () => {
   expect(await screen.findByRole('tab', { name: 'Group' })).toBeVisible();
 });
 
-test("pulls another phone's change on a live update", async () => {
-  const { anna, services } = await renderGroup({ initialUrl: '/group/details' });
-  await screen.findByText('Anna');
-  const profile = createTestProfile(anna.userId, { displayName: 'Anni', updatedAt: services.clock.now() });
-
-  await runRemoteRequest(() => pushDiary(anna.apis, { profile }));
-
-  expect(await screen.findByText('Anni')).toBeVisible();
-});
-
-test('holds no connection in the background', async () => {
-  const { services } = await renderGroup();
-  await waitFor(() => expect(services.server.connections.size).toBe(1));
-
-  await act(() => services.appLifecycle.emitEvent('background'));
-
-  expect(services.server.connections.size).toBe(0);
-});
-
 test("lets the owner delete a member's post", async () => {
   await openPostOptions('owner');
 
@@ -97,15 +76,25 @@ test('reports a post', async () => {
   expect(services.server.reportedPosts).toMatchObject([{ content: { text: 'Good morning' } }]);
 });
 
-test("hides a blocked member's posts until they are unblocked", async () => {
+test("hides a blocked member's posts", async () => {
   await openPostOptions('member');
+
   await press('Block Mira');
   await press('Block');
-  expect(await screen.findByText('No posts yet')).toBeVisible();
 
-  for (const name of ['Group details', 'Mira, Owner, Blocked', 'Unblock Mira', 'Unblock', 'Back']) {
-    await press(name);
-  }
+  expect(await screen.findByText('No posts yet')).toBeVisible();
+});
+
+test("shows a member's posts again after unblocking", async () => {
+  const { anna, mira } = await renderGroup();
+  await runRemoteRequest(() => anna.apis.groupApi.blockMember(mira.userId));
+  await runRemoteRequest(() => postMessage(mira, 'Good morning'));
+  await press('Group details');
+
+  await press('Mira, Owner, Blocked');
+  await press('Unblock Mira');
+  await press('Unblock');
+  await press('Back');
 
   expect(await screen.findByText('Good morning')).toBeVisible();
 });

@@ -27,13 +27,21 @@ test('joins with a code in lower case and with a hyphen', async () => {
   expect(await screen.findByText('2 of 10')).toBeVisible();
 });
 
-test('requires a complete code and the accepted rules', async () => {
+test('joining requires a complete code', async () => {
   await renderGroup({ role: 'outsider', initialUrl: '/group/join' });
 
   await fill('Invite code', 'K7MQ');
   await press('Join');
 
   expect(await screen.findByText('Enter the 8 characters of the invite code.')).toBeVisible();
+});
+
+test('joining requires the accepted rules', async () => {
+  const { inviteCode } = await renderGroup({ role: 'outsider', initialUrl: '/group/join' });
+
+  await fill('Invite code', inviteCode);
+  await press('Join');
+
   expect(await screen.findByText('Please confirm this to continue.')).toBeVisible();
 });
 

@@ -3,6 +3,7 @@ import { injectionLogs, medications } from '@/db/schema';
 import { createInjection, createMedication, createTherapy } from '@/testing/diaryRows';
 import { renderApp } from '@/testing/renderApp';
 import { fill, press, pressInDialog } from '@/testing/userActions';
+import { createFakeServices } from '@etappe/dev/fakes/fakeServices';
 
 function renderTherapy(initialUrl: string, ...injectionTimes: string[]) {
   return renderApp({ initialUrl, createDiary: () => createTherapy(...injectionTimes) });
@@ -40,6 +41,38 @@ describe('the form', () => {
 
     await screen.findByText('Injection saved');
     expect(await database.select().from(medications)).toMatchObject([{ defaultDose: '0,25 mg' }]);
+  });
+
+  test('rejects a dose of 31 characters', async () => {
+    await renderTherapy('/injections/new');
+
+    await fill('Dose', '1'.repeat(31));
+    await press('Save');
+
+    expect(await screen.findByText('Use at most 30 characters.')).toBeOnTheScreen();
+  });
+
+  test('tells a screen reader when each site was last used', async () => {
+    await renderTherapy('/injections/new', '2027-01-03');
+
+    expect(
+      await screen.findByRole('radio', { name: 'Left abdomen, Last used 5 days ago' }),
+    ).not.toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Right abdomen, Not used yet' })).toBeChecked();
+  });
+
+  test('confirms a save with a haptic', async () => {
+    const haptics = { playSelection: jest.fn(), playSuccess: jest.fn() };
+    await renderApp({
+      initialUrl: '/injections/new',
+      services: { ...createFakeServices(), haptics },
+      createDiary: () => createTherapy(),
+    });
+
+    await press('Save');
+
+    await screen.findByText('Logged today');
+    expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
   });
 
   test('asks about a second injection on the same day', async () => {

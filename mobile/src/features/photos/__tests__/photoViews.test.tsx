@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import Cloud from 'lucide-react-native/icons/cloud';
 import { addDays } from '@/domain/dates';
+import type { Photo } from '@/domain/photos';
 import { createWeightEntry } from '@/testing/diaryRows';
 import { signInFakePhone } from '@/testing/fakeAccount';
 import { addDevicePhoto, createCloudPhoto } from '@/testing/photoRows';
 import { launchApp, renderApp } from '@/testing/renderApp';
 import { press, pressInDialog } from '@/testing/userActions';
-import type { FakeServices } from '@etappe/dev/fakes/fakeServices';
-import { createFakeServices } from '@etappe/dev/fakes/fakeServices';
+import { createFakeServices, type FakeServices } from '@etappe/dev/fakes/fakeServices';
 
 const GRID_URL = '/diary?section=photos';
 const julyPhoto = createCloudPhoto('2026-07-12');
@@ -91,12 +92,20 @@ test('the viewer stays on a photo that becomes device-only', async () => {
   expect(await screen.findByText('Device only')).toBeOnTheScreen();
 });
 
-test('a failed upload names its cause and can be retried', async () => {
+test('a failed upload names its cause', async () => {
+  await launchWithDevicePhoto(({ server }) => (server.photoQuotaBytes = 0));
+
+  await switchMode(/^Cloud/);
+
+  expect(await screen.findByText(/Your 1 GB of cloud storage is full/)).toBeOnTheScreen();
+});
+
+test('a failed upload can be retried', async () => {
   const { services } = await launchWithDevicePhoto(({ server }) => (server.photoQuotaBytes = 0));
   await switchMode(/^Cloud/);
-  await screen.findByText(/Your 1 GB of cloud storage is full/);
-
+  await screen.findByText('Upload failed');
   services.server.photoQuotaBytes = Infinity;
+
   await press('Retry');
 
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import type { Notifications } from '@/services/platform/notifications';
 import { createInjection, createMedication, parseBerlinTime } from '@/testing/diaryRows';
 import { renderApp } from '@/testing/renderApp';
 import { press, pressInDialog, setSwitch } from '@/testing/userActions';
@@ -91,8 +92,10 @@ describe('the schedule follows', () => {
 
   test('an injection pulled from another phone', async () => {
     const { services, apis } = await renderWithSchedule('/');
-    services.network.setOnline(false);
-    await pushDiary(apis, { injectionLogs: [createInjection(medication, '2027-01-07')] });
+    await act(async () => {
+      services.network.setOnline(false);
+      await pushDiary(apis, { injectionLogs: [createInjection(medication, '2027-01-07')] });
+    });
 
     await act(() => services.network.setOnline(true));
 

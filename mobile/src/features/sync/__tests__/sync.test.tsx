@@ -10,7 +10,7 @@ import { launchApp, renderApp } from '@/testing/renderApp';
 import { press, pressInDialog } from '@/testing/userActions';
 import { createFakeServices, type FakeServices } from '@etappe/dev/fakes/fakeServices';
 
-async function launchWithUnsentEntry(berlinTime: string, initialUrl: string, isOnline = true) {
+async function launchWithUnsentEntry(berlinTime: string, initialUrl: string, { isOnline = true } = {}) {
   const services = createFakeServices();
   const { database } = await signInFakePhone(services);
   await saveRecord(database, 'weight_entry', createWeightEntry(berlinTime, 92.4), services.clock.now());
@@ -32,7 +32,7 @@ function failPulls(services: FakeServices, error: Error) {
 }
 
 test('Home changes from "saved on this phone" to "synced" when the connection returns', async () => {
-  const { services } = await launchWithUnsentEntry('2027-01-07', '/', false);
+  const { services } = await launchWithUnsentEntry('2027-01-07', '/', { isOnline: false });
   await screen.findByText('Saved on this phone');
 
   await act(() => services.network.setOnline(true));
@@ -41,7 +41,7 @@ test('Home changes from "saved on this phone" to "synced" when the connection re
 });
 
 test('the sync page counts the unsent changes', async () => {
-  await launchWithUnsentEntry('2027-01-07', '/sync', false);
+  await launchWithUnsentEntry('2027-01-07', '/sync', { isOnline: false });
 
   expect((await screen.findByText('Unsent changes')).parent).toHaveTextContent('Unsent changes1');
 });
@@ -63,6 +63,16 @@ test('Edit opens the form of a rejected row', async () => {
   await press('Edit');
 
   expect(await screen.findByDisplayValue('92.4')).toBeOnTheScreen();
+});
+
+test('explains an entry that a full account rejected', async () => {
+  const { services } = await launchWithUnsentEntry('2027-01-07', '/sync', { isOnline: false });
+  await screen.findByText('Saved on this phone');
+  services.server.maxDiaryRowCount = 1;
+
+  await act(() => services.network.setOnline(true));
+
+  expect(await screen.findByText(/^Your account has reached its limit/)).toBeOnTheScreen();
 });
 
 test('Discard removes a rejected row', async () => {
