@@ -104,7 +104,7 @@ export const groupScenarios: Scenarios = {
     await page.route(`${API_URL}/group`, () => undefined);
     await phone.launch('/group');
     await expect(page.getByRole('heading', { name: t('tabs.group'), exact: true })).toBeVisible();
-    await expect(page.getByRole('progressbar')).toBeVisible();
+    await expect(page.getByRole('progressbar').last()).toBeVisible();
     await capture(phone, 'group-loading');
   },
 
