@@ -55,17 +55,18 @@ export function Toast({ message, action, onClose }: ToastOptions & { onClose: ()
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
+    paddingHorizontal: 20,
     borderRadius: radii.control,
     boxShadow: '0 8px 24px rgba(11, 18, 32, 0.25)',
   },
-  passiveToast: { maxWidth: '100%', alignSelf: 'center' },
-  message: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: 14 },
-  action: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  passiveToast: { maxWidth: '100%', alignSelf: 'center', pointerEvents: 'none' },
+  message: { flexGrow: 1, paddingVertical: 14 },
+  action: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingLeft: spacing.md },
   actionText: { textDecorationLine: 'underline' },
 });

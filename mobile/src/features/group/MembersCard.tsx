@@ -53,7 +53,11 @@ export function MembersCard({
           {group.role === 'member' && <Chevron />}
         </Touchable>
         {group.role === 'owner' &&
-          (isCompact ? <IconButton variant="tinted" {...inviteProps} /> : <PillButton {...inviteProps} />)}
+          (isCompact && members.length > 1 ? (
+            <IconButton variant="tinted" {...inviteProps} />
+          ) : (
+            <PillButton {...inviteProps} />
+          ))}
       </Row>
       {!isCompact && <Footnote icon={Lock} text={t('privacyNote')} />}
       {isInviteOpen && <InviteSheet group={group} onClose={() => setIsInviteOpen(false)} />}

@@ -5,9 +5,10 @@ import { Banner } from '@/design/components/Banner';
 import { Button } from '@/design/components/Button';
 import { useConfirm } from '@/design/components/ConfirmProvider';
 import type { MedicationData } from '@/domain/entities';
-import { useAccountManager } from '@/providers/account';
 import { useServices } from '@/providers/services';
+import { useSignOut } from '@/queries/auth';
 import { useCompleteOnboarding } from '@/queries/completeOnboarding';
+import { RequestErrorBanner } from '../account/RequestErrorBanner';
 import { FormErrorSummary } from '../forms/FormErrorSummary';
 import { MedicationFields, useMedicationForm } from '../medications/MedicationFields';
 import { ReminderFields, type ReminderValues } from '../reminders/ReminderFields';
@@ -30,7 +31,7 @@ const INITIAL_ANSWERS: Answers = {
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(['onboarding', 'common', 'reminders']);
   const { clock, notifications } = useServices();
-  const accountManager = useAccountManager();
+  const signOut = useSignOut();
   const confirm = useConfirm();
   const { mutateAsync: completeOnboarding } = useCompleteOnboarding();
   const [stepName, setStepName] = useState<StepName>('consent');
@@ -70,7 +71,7 @@ export function OnboardingScreen(): ReactNode {
         confirmLabel: t('leave.confirm'),
       })
     ) {
-      await accountManager.signOut({ shouldRemoveDiary: false });
+      signOut.mutate({ shouldRemoveDiary: false });
     }
   }
 
@@ -105,6 +106,7 @@ export function OnboardingScreen(): ReactNode {
       footer={
         <>
           {stepName === 'consent' && <FormErrorSummary control={consentForm.control} />}
+          <RequestErrorBanner error={signOut.error} />
           {completion.isError && <Banner accent="error" message={t('common:saveFailed')} />}
           <Button
             label={t(stepName === 'reminder' ? 'finish' : 'common:continue')}
