@@ -54,12 +54,12 @@ for (const [title, runScenario] of Object.entries(scenarios)) {
         // The themes differ only in their colours.
         await setColorScheme(page, 'dark');
         const contrastAudit = new AxeBuilder({ page }).withRules('color-contrast');
-        expect.soft(await listAxeViolations(contrastAudit), `${screenName}, dark`).toEqual([]);
+        await expect.poll(() => listAxeViolations(contrastAudit), `${screenName}, dark`).toEqual([]);
 
         await setColorScheme(page, 'light');
         const fullAudit = new AxeBuilder({ page }).withTags(WCAG_TAGS).disableRules(EXPERIMENTAL_RULE);
-        expect.soft(await listAxeViolations(fullAudit), `${screenName}, light`).toEqual([]);
-        expect.soft(await listSmallTargets(page), screenName).toEqual([]);
+        await expect.poll(() => listAxeViolations(fullAudit), `${screenName}, light`).toEqual([]);
+        await expect.poll(() => listSmallTargets(page), screenName).toEqual([]);
       },
     });
   });
