@@ -50,6 +50,8 @@ export function createAccountManager(services: Services): AccountManager {
   const mutex = new Mutex();
   let session: AuthSession | null = null;
   let account: Account | null = null;
+  // A sync that overlaps the deletion request can succeed although the account is deleted a moment later.
+  let isDeletionRunning = false;
 
   /** Does nothing once `targetSession` has ended, which would otherwise be stored again. */
   function updateSession(targetSession: AuthSession | null, values: Partial<AuthSession>): Promise<void> {
@@ -97,7 +99,7 @@ export function createAccountManager(services: Services): AccountManager {
 
     if (session.isDeletionRequested && errorCode === 'account_deleted') {
       await endSession({ shouldRemoveDiary: true, reason: 'accountDeleted' });
-    } else if (session.isDeletionRequested && errorCode === null) {
+    } else if (session.isDeletionRequested && errorCode === null && !isDeletionRunning) {
       await writeAuthSession(secureStore, Object.assign(session, { isDeletionRequested: false }));
     } else if (currentState.stage !== 'ready') {
       await publishAccount();
@@ -120,6 +122,13 @@ export function createAccountManager(services: Services): AccountManager {
     await publishAccount();
     account.syncEngine.status.subscribe(() => void runTransition(handleSyncStatus));
     account.syncEngine.requestSync();
+  }
+
+  /** If only the response to the deletion was lost, this sync gets `account_deleted` and wipes the phone. */
+  async function verifyDeletion({ syncEngine }: Account): Promise<void> {
+    await syncEngine.waitUntilIdle();
+    await mutex.runExclusive(() => (isDeletionRunning = false));
+    syncEngine.requestSync();
   }
 
   async function readResumableSession(): Promise<AuthSession | null> {
@@ -168,15 +177,16 @@ export function createAccountManager(services: Services): AccountManager {
 
     async deleteAccount() {
       if (!account) throw new Error('deleteAccount requires a signed-in account');
-      const { apis, syncEngine } = account;
+      const deletedAccount = account;
       const deletedSession = session;
-      await updateSession(deletedSession, { isDeletionRequested: true });
+      isDeletionRunning = true;
       try {
-        await apis.accountApi.deleteAccount();
+        await updateSession(deletedSession, { isDeletionRequested: true });
+        await deletedAccount.apis.accountApi.deleteAccount();
       } catch (error) {
-        // If only the response was lost, this sync gets `account_deleted` and completes the deletion.
-        syncEngine.requestSync();
         if (!hasErrorCode(error, 'account_deleted')) throw error;
+      } finally {
+        void verifyDeletion(deletedAccount);
       }
       await mutex.runExclusive(async () => {
         // A sync may have learned of the deletion first.

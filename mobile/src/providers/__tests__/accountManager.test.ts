@@ -190,6 +190,23 @@ test('wipes the phone at the next launch when the response to its deletion was l
   expect(services.databaseFiles.filesByUserId.size).toBe(0);
 });
 
+test('wipes the phone when a sync succeeds during a deletion whose response is lost', async () => {
+  const { services, apis } = await createPhoneWithUnsentData();
+  const manager = await launchApp(services);
+  const account = getOpenAccount(manager);
+  jest.spyOn(account.apis.accountApi, 'deleteAccount').mockImplementation(async () => {
+    account.syncEngine.requestSync();
+    await waitForSyncResult(manager);
+    await apis.accountApi.deleteAccount();
+    throw new ApiError('offline');
+  });
+
+  await expect(manager.deleteAccount()).rejects.toEqual(new ApiError('offline'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(manager.state.getValue()).toEqual({ status: 'signedOut', reason: 'accountDeleted' });
+});
+
 test('keeps the diary open when another phone has deleted the account', async () => {
   const { services, apis } = await createPhoneWithUnsentData();
   await apis.accountApi.deleteAccount();
