@@ -1,6 +1,4 @@
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
+const config = require('../mobile/createMetroConfig')(__dirname);
 
 // The browser preview runs SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
