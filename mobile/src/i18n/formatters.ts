@@ -63,7 +63,8 @@ export function createFormatters(settings: FormatSettings): Formatters {
 
   function formatLocalTime(time: LocalTime): string {
     if (uses24HourClock) return time;
-    const format = getFormat('time', { hour: 'numeric', minute: '2-digit', hour12: true });
+    // With `hour12: true`, Hermes on iOS prints noon as 0:00 in a region that prefers 24 hours.
+    const format = getFormat('time', { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
     return format.format(Date.parse(`2000-01-01T${time}:00.000Z`));
   }
 
