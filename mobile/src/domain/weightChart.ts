@@ -1,4 +1,4 @@
-import { bisector, extent, greatest, group, least, max, pairs, range, tickStep } from 'd3-array';
+import { extent, max, pairs, range, tickStep } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { addDays, toTimestamp, type DateRange, type LocalDate } from './dates';
@@ -7,7 +7,7 @@ import { calculateDoseBands, type DoseBand } from './doseBands';
 import type { DosePeriod, WeightMeasurement } from './dosePeriods';
 import { getDayStart, toLocalDate, toTimestampRange } from './timeZones';
 import { convertFromKg, type WeightUnit } from './units';
-import { calculateWeightTrend, type WeightSample } from './weightTrend';
+import { calculateWeightTrend, timeBisector, type WeightSample } from './weightTrend';
 
 export interface WeightChartInput {
   /** Oldest first. */
@@ -32,9 +32,13 @@ export interface ChartPoint extends Position {
   entry: WeightMeasurement;
 }
 
+interface EntrySample extends WeightSample {
+  entry: WeightMeasurement;
+}
+
 export interface WeightChartGeometry {
-  /** Every entry, for `findNearestPoint`. */
-  points: ChartPoint[];
+  /** Searches every entry, also those without a dot. */
+  findNearestPoint: (x: number) => ChartPoint | undefined;
   /** The entries to draw: the highest and the lowest of each narrow column. */
   dots: ChartPoint[];
   /** Whether the line is the moving average or runs through the entries. */
@@ -61,7 +65,6 @@ const DOT_COLUMN_WIDTH = 4;
 
 const getX = (position: Position): number => position.x;
 const getY = (position: Position): number => position.y;
-const pointBisector = bisector(getX);
 
 function calculateValueAxis(values: number[]): { domain: [number, number]; ticks: number[] } {
   const [minValue = 0, maxValue = 0] = extent(values);
@@ -78,16 +81,23 @@ function calculateTimeDomain(samples: WeightSample[], input: WeightChartInput): 
     const { start, end } = toTimestampRange(input.dateRange, input.timeZone);
     return [Date.parse(start), Date.parse(end) - 1];
   }
-  const [startMs = 0, endMs = 0] = extent(samples, (sample) => sample.epochMs);
-  return [startMs, endMs];
+  return [samples[0]?.epochMs ?? 0, samples.at(-1)?.epochMs ?? 0];
 }
 
-function downsamplePoints(points: ChartPoint[]): ChartPoint[] {
-  const columns = group(points, (point) => Math.floor(point.x / DOT_COLUMN_WIDTH));
-  return [...columns.values()].flatMap((column) => {
-    const extremes = [least(column, getY), greatest(column, getY)];
-    return column.filter((point) => extremes.includes(point));
-  });
+/** Returns the lowest and the highest sample of each span of `columnMs`. */
+function selectExtremes(samples: EntrySample[], columnMs: number): EntrySample[] {
+  const columns: { endMs: number; lowest: EntrySample; highest: EntrySample }[] = [];
+  for (const sample of samples) {
+    const column = columns.at(-1);
+    if (!column || sample.epochMs > column.endMs) {
+      columns.push({ endMs: sample.epochMs + columnMs, lowest: sample, highest: sample });
+    } else if (sample.weightKg < column.lowest.weightKg) {
+      column.lowest = sample;
+    } else if (sample.weightKg > column.highest.weightKg) {
+      column.highest = sample;
+    }
+  }
+  return columns.flatMap(({ lowest, highest }) => (lowest === highest ? lowest : [lowest, highest]));
 }
 
 /** Returns null for fewer than two entries. */
@@ -101,21 +111,19 @@ export function calculateWeightChart(input: WeightChartInput): WeightChartGeomet
     weightKg: entry.weightKg,
   }));
   const [startMs, endMs] = calculateTimeDomain(samples, input);
-  const valueAxis = calculateValueAxis(entries.map((entry) => convertFromKg(entry.weightKg, unit)));
+  const extremes = selectExtremes(samples, ((endMs - startMs) * DOT_COLUMN_WIDTH) / width);
+  const valueAxis = calculateValueAxis(extremes.map(({ weightKg }) => convertFromKg(weightKg, unit)));
   const scaleX = scaleLinear([startMs, endMs], [0, width]).clamp(true);
   const scaleY = scaleLinear(valueAxis.domain, [height, 0]);
-  const getWeightY = (weightKg: number): number => scaleY(convertFromKg(weightKg, unit));
+  const toPosition = ({ epochMs, weightKg }: WeightSample): Position => ({
+    x: scaleX(epochMs),
+    y: scaleY(convertFromKg(weightKg, unit)),
+  });
+  const toPoint = (sample: EntrySample): ChartPoint => ({ ...toPosition(sample), entry: sample.entry });
   const getDayStartX = (date: LocalDate): number => scaleX(Date.parse(getDayStart(date, timeZone)));
 
-  const points = samples.map(({ entry, epochMs }) => ({
-    entry,
-    x: scaleX(epochMs),
-    y: getWeightY(entry.weightKg),
-  }));
   const trend = calculateWeightTrend(samples);
-  const segments: Position[][] = trend?.map((segment) =>
-    segment.map(({ epochMs, weightKg }) => ({ x: scaleX(epochMs), y: getWeightY(weightKg) })),
-  ) ?? [points];
+  const segments = (trend ?? [samples]).map((segment) => segment.map(toPosition));
   // A monotone curve stays between the values of its neighbouring positions.
   const drawLine = line(getX, getY).curve(curveMonotoneX).digits(1);
   const drawArea = area(getX, height, getY).curve(curveMonotoneX).digits(1);
@@ -129,8 +137,11 @@ export function calculateWeightChart(input: WeightChartInput): WeightChartGeomet
   const doseBands = calculateDoseBands(dosePeriods, getDayStartX);
 
   return {
-    points,
-    dots: downsamplePoints(points),
+    findNearestPoint(x) {
+      const sample = samples[timeBisector.center(samples, scaleX.invert(x))];
+      return sample && toPoint(sample);
+    },
+    dots: extremes.map(toPoint),
     hasTrend: trend !== null,
     linePath: segments.map(drawLine).join(''),
     areaPath: segments.map(drawArea).join(''),
@@ -143,8 +154,4 @@ export function calculateWeightChart(input: WeightChartInput): WeightChartGeomet
     doseBands,
     laneCount: max(doseBands, (band) => band.laneIndex + 1) ?? 0,
   };
-}
-
-export function findNearestPoint(points: ChartPoint[], x: number): ChartPoint | undefined {
-  return points[pointBisector.center(points, x)];
 }

@@ -13,8 +13,10 @@ const MIN_WINDOW_RADIUS_MS = 14 * DAY_MS;
 const WINDOW_RADII_PER_SPAN = 8;
 const MAX_WINDOW_RADIUS_MS = 90 * DAY_MS;
 const OUTPUT_SAMPLES_PER_RADIUS = 4;
+/** About one output sample per 4 pt of a phone's chart. */
+const MAX_OUTPUT_STEP_COUNT = 72;
 
-const timeBisector = bisector((sample: WeightSample) => sample.epochMs);
+export const timeBisector = bisector((sample: WeightSample) => sample.epochMs);
 
 function splitAtGaps(samples: WeightSample[]): WeightSample[][] {
   const segments: WeightSample[][] = [];
@@ -50,7 +52,7 @@ function calculateWindowAverage(windowSamples: WeightSample[], centerMs: number,
   return meanValue - slope * meanOffset;
 }
 
-function smoothSegment(segment: WeightSample[], radiusMs: number): WeightSample[] {
+function smoothSegment(segment: WeightSample[], radiusMs: number, stepMs: number): WeightSample[] {
   const [minKg = 0, maxKg = 0] = extent(segment, (sample) => sample.weightKg);
   const lastSample = segment.at(-1);
   const trend: WeightSample[] = [];
@@ -64,7 +66,7 @@ function smoothSegment(segment: WeightSample[], radiusMs: number): WeightSample[
     );
     const averageKg = calculateWindowAverage(windowSamples, epochMs, radiusMs);
     trend.push({ epochMs, weightKg: Math.min(Math.max(averageKg, minKg), maxKg) });
-    nextOutputMs = epochMs + radiusMs / OUTPUT_SAMPLES_PER_RADIUS;
+    nextOutputMs = epochMs + stepMs;
   }
   return trend;
 }
@@ -77,8 +79,9 @@ export function calculateWeightTrend(samples: WeightSample[]): WeightSample[][] 
   const segments = splitAtGaps(samples);
   if (segments.every((segment) => segment.length < MIN_TREND_SAMPLE_COUNT)) return null;
 
-  const [startMs = 0, endMs = 0] = extent(samples, (sample) => sample.epochMs);
-  const scaledRadiusMs = (endMs - startMs) / WINDOW_RADII_PER_SPAN;
+  const spanMs = (samples.at(-1)?.epochMs ?? 0) - (samples[0]?.epochMs ?? 0);
+  const scaledRadiusMs = spanMs / WINDOW_RADII_PER_SPAN;
   const radiusMs = Math.min(Math.max(scaledRadiusMs, MIN_WINDOW_RADIUS_MS), MAX_WINDOW_RADIUS_MS);
-  return segments.map((segment) => smoothSegment(segment, radiusMs));
+  const stepMs = Math.max(radiusMs / OUTPUT_SAMPLES_PER_RADIUS, spanMs / MAX_OUTPUT_STEP_COUNT);
+  return segments.map((segment) => smoothSegment(segment, radiusMs, stepMs));
 }

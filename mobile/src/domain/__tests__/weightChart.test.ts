@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { addDays } from '../dates';
 import { calculateDateTicks } from '../dateTicks';
 import type { DosePeriod } from '../dosePeriods';
-import { calculateWeightChart, findNearestPoint, type WeightChartInput } from '../weightChart';
+import { calculateWeightChart, type WeightChartInput } from '../weightChart';
 
 const START_DATE = '2026-01-01';
 const layout = { unit: 'kg', timeZone: 'UTC', width: 366, height: 200 } as const;
@@ -57,7 +57,7 @@ test('the value axis uses the given unit', () => {
 test('horizontal distance is proportional to time', () => {
   const chart = calculateChart([createEntry(0), createEntry(1), createEntry(366)]);
 
-  expect(chart.points.map(({ x }) => x)).toEqual([0, 1, 366]);
+  expect(chart.dots.map(({ x }) => x)).toEqual([0, 1, 366]);
 });
 
 test('the line never leaves the range of the entries', async () => {
@@ -66,7 +66,7 @@ test('the line never leaves the range of the entries', async () => {
     fc.array(entryArbitrary, { minLength: 2, maxLength: 40, size: 'max' }),
     (tuples) => {
       const chart = calculateChart(tuples.sort(([a], [b]) => a - b).map((tuple) => createEntry(...tuple)));
-      const entryYs = chart.points.map(({ y }) => y);
+      const entryYs = chart.dots.map(({ y }) => y);
       // A Bézier curve stays within the hull of its control points.
       const coordinates = chart.linePath
         .split(/[MLCZ,]+/)
@@ -89,13 +89,13 @@ test('a long gap interrupts the moving average and gets a connector', () => {
   expect(chart.gapPath).toBe('M9,85.7L357,85.7');
 });
 
-test('downsampling ten years keeps a one-day peak', () => {
-  const entries = range(3650).map((dayIndex) => createEntry(dayIndex, dayIndex === 1234 ? 99 : 90));
+test.each([99, 81])('downsampling ten years of 90 kg keeps one day of %i kg', (peakKg) => {
+  const entries = range(3650).map((dayIndex) => createEntry(dayIndex, dayIndex === 1234 ? peakKg : 90));
 
   const { dots } = calculateChart(entries);
 
   expect(dots.length).toBeLessThan(200);
-  expect(dots.map(({ entry }) => entry.weightKg)).toContain(99);
+  expect(dots.map(({ entry }) => entry.weightKg)).toContain(peakKg);
 });
 
 test.each([
@@ -103,9 +103,9 @@ test.each([
   [160, 92],
   [900, 93],
 ])('the point nearest to x = %i is the entry of %i kg', (x, expectedKg) => {
-  const { points } = calculateChart([createEntry(0, 91), createEntry(100, 92), createEntry(366, 93)]);
+  const chart = calculateChart([createEntry(0, 91), createEntry(100, 92), createEntry(366, 93)]);
 
-  expect(findNearestPoint(points, x)?.entry.weightKg).toBe(expectedKg);
+  expect(chart.findNearestPoint(x)?.entry.weightKg).toBe(expectedKg);
 });
 
 describe('dose bands', () => {

@@ -26,7 +26,7 @@ export function WeightSparkline({
     height: HEIGHT,
   });
   if (!geometry) return null;
-  const lastPoint = geometry.points.at(-1);
+  const lastPoint = geometry.findNearestPoint(width);
   return (
     <Svg width={width} height={HEIGHT}>
       <G transform={`translate(${MARGIN} 0)`}>

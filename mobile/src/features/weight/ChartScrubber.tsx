@@ -11,14 +11,14 @@ import { AppText } from '@/design/components/AppText';
 import { createStylesHook } from '@/design/theme';
 import { radii } from '@/design/tokens';
 import { toLocalDate } from '@/domain/timeZones';
-import { findNearestPoint, type ChartPoint } from '@/domain/weightChart';
+import type { ChartPoint, WeightChartGeometry } from '@/domain/weightChart';
 import { formatRecentDate } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useServices } from '@/providers/services';
 import { useProfile } from '@/queries/profile';
 
 interface Props {
-  points: ChartPoint[];
+  geometry: WeightChartGeometry;
   width: number;
   height: number;
   offsetX: number;
@@ -28,16 +28,19 @@ const TOOLTIP = { width: 96, height: 44, gap: 18 };
 const MARKER_SIZE = 14;
 
 /** Shows the entry under the finger. It owns the selection, so scrubbing does not render the chart again. */
-export function ChartScrubber({ points, width, height, offsetX }: Props): ReactNode {
+export function ChartScrubber({ geometry, width, height, offsetX }: Props): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
-  const [selectedPoint, setSelectedPoint] = useState<ChartPoint>();
+  const [selection, setSelection] = useState<{ geometry: WeightChartGeometry; point?: ChartPoint }>();
+  const selectedPoint = selection?.geometry === geometry ? selection.point : undefined;
+  const selectedEntry = selectedPoint?.entry;
 
   useEffect(() => {
-    if (selectedPoint) haptics.playSelection();
-  }, [haptics, selectedPoint]);
+    if (selectedEntry) haptics.playSelection();
+  }, [haptics, selectedEntry]);
 
-  const selectPoint = ({ x }: { x: number }): void => setSelectedPoint(findNearestPoint(points, x));
+  const selectPoint = ({ x }: { x: number }): void =>
+    setSelection({ geometry, point: geometry.findNearestPoint(x) });
   const gesture = useCompetingGestures(
     usePanGesture({
       disableReanimated: true,
@@ -51,9 +54,7 @@ export function ChartScrubber({ points, width, height, offsetX }: Props): ReactN
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={[styles.plot, { left: offsetX, width, height }]}>
-        {selectedPoint && points.includes(selectedPoint) && (
-          <Selection point={selectedPoint} plotWidth={width} />
-        )}
+        {selectedPoint && <Selection point={selectedPoint} plotWidth={width} />}
       </View>
     </GestureDetector>
   );

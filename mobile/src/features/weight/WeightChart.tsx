@@ -65,7 +65,7 @@ export function WeightChart({ entries, dosePeriods }: Props): ReactNode {
             />
           </G>
         </Svg>
-        <ChartScrubber points={geometry.points} {...plotSize} offsetX={MARGIN.left} />
+        <ChartScrubber geometry={geometry} {...plotSize} offsetX={MARGIN.left} />
       </View>
       {geometry.hasTrend && (
         <AppText variant="small" color="secondaryText" align="center">
