@@ -83,11 +83,13 @@ export function useTheme(): Theme {
 export function createStylesHook<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const stylesByScheme = {
-    light: StyleSheet.create(buildStyles(themes.light)),
-    dark: StyleSheet.create(buildStyles(themes.dark)),
-  };
+  const stylesByScheme: Partial<Record<Theme['colorScheme'], Styles>> = {};
+
+  function getStyles(theme: Theme): Styles {
+    return (stylesByScheme[theme.colorScheme] ??= StyleSheet.create(buildStyles(theme)));
+  }
+
   return function useStyles() {
-    return stylesByScheme[useTheme().colorScheme];
+    return getStyles(useTheme());
   };
 }
