@@ -76,7 +76,7 @@ export function WeightField({ control, unit, previousEntry }: Props): ReactNode 
           inputMode="decimal"
           keyboardAppearance={colorScheme}
           allowFontScaling={false}
-          placeholder={locale.formatDecimal(0)}
+          placeholder={locale.formatDecimal(rulerValue)}
           placeholderTextColor={colors.outline}
           style={[
             styles.input,
@@ -114,6 +114,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     fontFamily: fonts.bold,
     fontSize: 64,
+    fontVariant: ['tabular-nums'],
     letterSpacing: -2,
     textAlign: 'center',
     color: colors.text,
