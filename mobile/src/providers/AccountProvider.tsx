@@ -1,7 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccountContext, AccountManagerContext, useAccountState } from './account';
+import { AccountContext, AccountManagerContext } from './account';
 import { createAccountManager } from './accountManager';
+import type { Account } from './openAccount';
 import { createQueryClient } from './queryClient';
 import { useServices } from './services';
 
@@ -23,13 +24,11 @@ export function AccountProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Provides the account and its own query client. Renders nothing while no account is open. */
-export function SignedInProvider({ children }: PropsWithChildren): ReactNode {
-  const state = useAccountState();
-  if (state.status !== 'signedIn') return null;
+/** Provides `account` and its own query client. */
+export function SignedInProvider({ account, children }: PropsWithChildren<{ account: Account }>): ReactNode {
   return (
-    <AccountContext key={state.account.userId} value={state.account}>
-      <QueryClientProvider client={state.account.queryClient}>{children}</QueryClientProvider>
+    <AccountContext value={account}>
+      <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
     </AccountContext>
   );
 }

@@ -1,24 +1,19 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAccountState } from '@/providers/account';
 import { SignedInProvider } from '@/providers/AccountProvider';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { FirstPullScreen } from '../sync/FirstPullScreen';
+import { DiaryLayout } from './DiaryLayout';
 
+/** Onboarding and the first pull cover every route until the diary exists. */
 export function SignedInLayout(): ReactNode {
   const state = useAccountState();
-  const stage = state.status === 'signedIn' ? state.stage : null;
+  if (state.status !== 'signedIn') return null;
   return (
-    <SignedInProvider>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={stage === 'ready'}>
-          <Stack.Screen name="(diary)" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'onboarding'}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'firstPull'}>
-          <Stack.Screen name="first-pull" />
-        </Stack.Protected>
-      </Stack>
+    <SignedInProvider key={state.account.userId} account={state.account}>
+      {state.stage === 'onboarding' && <OnboardingScreen />}
+      {state.stage === 'firstPull' && <FirstPullScreen />}
+      {state.stage === 'ready' && <DiaryLayout />}
     </SignedInProvider>
   );
 }

@@ -1,1 +1,0 @@
-export { FirstPullScreen as default } from '@/features/sync/FirstPullScreen';
