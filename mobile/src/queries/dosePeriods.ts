@@ -6,6 +6,8 @@ import { listDosePeriods, type DosePeriod } from '@/domain/dosePeriods';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useLocalQuery } from './localQueries';
 
+const DOSE_ENTITIES = ['injection_log', 'medication'] as const;
+
 /** Without `includesWeightChange`, no weight is read and every `weightChange` is null. */
 export function useDosePeriods({
   includesWeightChange,
@@ -14,7 +16,7 @@ export function useDosePeriods({
 }): UseQueryResult<DosePeriod[]> {
   const { today, timeZone } = useLocale();
   return useLocalQuery({
-    entities: ['injection_log', 'medication', 'weight_entry'],
+    entities: includesWeightChange ? [...DOSE_ENTITIES, 'weight_entry'] : DOSE_ENTITIES,
     key: ['dosePeriods', includesWeightChange, today, timeZone],
     async read(database) {
       const [medications, injections, weights] = await Promise.all([

@@ -27,6 +27,7 @@ export interface WeightSummary {
 
 const entities = ['weight_entry'] as const;
 const RECENT_SPAN_MS = 56 * DAY_MS;
+const MAX_RECENT_ENTRY_COUNT = 60;
 
 export const storedChartPeriod = defineLocalValue('weight.chartPeriod', v.picklist(CHART_PERIODS), '6M');
 
@@ -79,13 +80,15 @@ export function useWeightSummary(): UseQueryResult<WeightSummary | null> {
     entities,
     key: ['weightSummary'],
     async read(database) {
-      const [earliest, latest] = await Promise.all([
+      const [earliest, newestEntries] = await Promise.all([
         findEarliestWeightEntry(database),
-        findLatestWeightEntry(database),
+        listWeightPage(database, null, MAX_RECENT_ENTRY_COUNT),
       ]);
+      const [latest] = newestEntries;
       if (!earliest || !latest) return null;
       const since = toTimestamp(Date.parse(latest.measuredAt) - RECENT_SPAN_MS);
-      return { earliest, latest, recent: await listWeightMeasurements(database, since) };
+      const recent = newestEntries.filter(({ measuredAt }) => measuredAt >= since).reverse();
+      return { earliest, latest, recent };
     },
   });
 }

@@ -4,12 +4,6 @@ import { ErrorState } from '@/design/components/ErrorState';
 import { Column } from '@/design/components/Layout';
 import { LoadingState } from '@/design/components/LoadingState';
 import { StaggeredColumn } from '@/design/components/StaggeredColumn';
-import { DAYS_PER_WEEK } from '@/domain/calendarMonth';
-import { addDays } from '@/domain/dates';
-import { useLocale } from '@/providers/LocaleProvider';
-import { useCheckIns } from '@/queries/checkIns';
-import { useMedicationSchedules } from '@/queries/medications';
-import { useWeightSummary } from '@/queries/weightEntries';
 import { AppLockOffer } from '../app-lock/AppLockOffer';
 import { HomeAppointmentCard } from '../appointments/HomeAppointmentCard';
 import { InjectionStatusCards } from '../injections/InjectionStatusCards';
@@ -17,14 +11,12 @@ import { ReminderBanner } from '../reminders/ReminderBanner';
 import { SyncIndicator, SyncProblemBanner } from '../sync/SyncStatusViews';
 import { CheckInWeekCard } from './CheckInWeekCard';
 import { QuickAddButtons } from './QuickAddButtons';
+import { useHomeQueries, usePastWeek } from './useHomeQueries';
 import { WeightSummaryCard } from './WeightSummaryCard';
 
 export function HomeCards(): ReactNode {
-  const { today } = useLocale();
-  const week = { startDate: addDays(today, 1 - DAYS_PER_WEEK), endDate: today };
-  const schedules = useMedicationSchedules();
-  const weightSummary = useWeightSummary();
-  const checkIns = useCheckIns(week);
+  const week = usePastWeek();
+  const { schedules, weightSummary, checkIns } = useHomeQueries();
 
   const failedQueries = [schedules, weightSummary, checkIns].filter((query) => query.isError);
   if (failedQueries.length > 0)

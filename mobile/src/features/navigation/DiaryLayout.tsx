@@ -1,9 +1,11 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { QueryState } from '@/design/components/QueryState';
+import { useIsAppLockEnabled } from '@/queries/appLock';
 import { ProfileContext, useProfileQuery } from '@/queries/profile';
 import { AppLockGate } from '../app-lock/AppLockGate';
 import { useLiveUpdates } from '../group/useLiveUpdates';
+import { useHomeQueries } from '../home/useHomeQueries';
 import { usePendingPhotoRecovery } from '../photos/usePendingPhotoRecovery';
 import { useReminderLifecycle } from '../reminders/useReminderLifecycle';
 
@@ -15,8 +17,15 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function DiaryLayout(): ReactNode {
+  const profileQuery = useProfileQuery();
+  const launchQueries = [profileQuery, useIsAppLockEnabled(), ...Object.values(useHomeQueries())];
+  // Reading these first lets Home render once, with its data, instead of once per query.
+  const [isLaunched, setIsLaunched] = useState(false);
+  if (!isLaunched && launchQueries.every((query) => !query.isPending)) setIsLaunched(true);
+  if (!isLaunched) return null;
+
   return (
-    <QueryState query={useProfileQuery()}>
+    <QueryState query={profileQuery}>
       {(profile) => (
         <ProfileContext value={profile}>
           <AppLockGate>
