@@ -24,3 +24,8 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
   margin-left: -29px !important;
 }
+
+/* A phone detaches the tabs that are not selected. */
+[inert] {
+  visibility: hidden;
+}

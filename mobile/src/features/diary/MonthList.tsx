@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { groups } from 'd3-array';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '@/design/components/CardSegment';
 import { Section } from '@/design/components/Section';
@@ -8,6 +9,7 @@ import { spacing, tabContentStyle } from '@/design/tokens';
 import { getMonthStart, type LocalDate, type Timestamp } from '@/domain/dates';
 import { toLocalDate } from '@/domain/timeZones';
 import { useLocale } from '@/providers/LocaleProvider';
+import { useIsAfterFrame } from '../navigation/useIsAfterFrame';
 
 interface Props<Entry> {
   entries: Entry[];
@@ -21,18 +23,6 @@ type ListItem<Entry> =
   | { type: 'month'; key: LocalDate }
   | { type: 'entry'; key: string; entry: Entry; isFirst: boolean; isLast: boolean };
 
-// `useDeferredValue` is no alternative: FlashList crashes when its data changes in an interruptible render.
-function useIsAfterFirstFrame(): boolean {
-  const [isAfterFirstFrame, setIsAfterFirstFrame] = useState(false);
-  useEffect(() => {
-    let frameId = requestAnimationFrame(() => {
-      frameId = requestAnimationFrame(() => setIsAfterFirstFrame(true));
-    });
-    return () => cancelAnimationFrame(frameId);
-  }, []);
-  return isAfterFirstFrame;
-}
-
 /** A virtualised list with one card per month. */
 export function MonthList<Entry extends { id: string }>({
   entries,
@@ -42,8 +32,9 @@ export function MonthList<Entry extends { id: string }>({
   onEndReached,
 }: Props<Entry>): ReactNode {
   const { formatDate, timeZone } = useLocale();
-  // Swipeable rows are slow to mount, and the header above them should appear first.
-  const showsRows = useIsAfterFirstFrame();
+  // The header appears before the rows mount. `useDeferredValue` is no alternative: FlashList crashes when its
+  // data changes in an interruptible render.
+  const showsRows = useIsAfterFrame(useIsFocused());
   const months = groups(showsRows ? entries : [], (entry) =>
     getMonthStart(toLocalDate(getTimestamp(entry), timeZone)),
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,6 +28,8 @@ export function WeightChartCard({ initialPeriod, latestEntry }: Props): ReactNod
   const [period, setPeriod] = useState(initialPeriod);
   const { mutate: storePeriod } = useWriteLocalValue(storedChartPeriod);
   const weightsQuery = usePeriodWeights(period);
+  // The only period whose size grows with the diary is read before it is selected.
+  usePeriodWeights(useIsFocused() ? 'all' : period);
   const { data: dosePeriods } = useDosePeriods({ includesWeightChange: false });
 
   function selectPeriod(nextPeriod: ChartPeriod): void {
