@@ -14,15 +14,16 @@ export type LoadPhotoFile = (photo: Photo) => Promise<string | null>;
 export function createPhotoFileLoader({ apis, database, onChange, photoFiles }: SyncContext): LoadPhotoFile {
   const semaphore = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
   const runningDownloads = new Map<string, Promise<void>>();
+  let requestCount = 0;
 
   function downloadFile(remoteKey: string, fileName: string): Promise<void> {
+    const transferFile = async (): Promise<void> =>
+      photoFiles.writeFile(fileName, await apis.photoApi.downloadPhoto(remoteKey));
+    // The latest request goes first: after a fast scroll, the earlier ones are no longer on screen.
+    const priority = requestCount++;
     const download =
       runningDownloads.get(fileName) ??
-      semaphore
-        .runExclusive(async () =>
-          photoFiles.writeFile(fileName, await apis.photoApi.downloadPhoto(remoteKey)),
-        )
-        .finally(() => runningDownloads.delete(fileName));
+      semaphore.runExclusive(transferFile, 1, priority).finally(() => runningDownloads.delete(fileName));
     runningDownloads.set(fileName, download);
     return download;
   }

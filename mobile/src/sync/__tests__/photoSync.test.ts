@@ -11,10 +11,14 @@ const photo = { id: 'photo', takenAt: '2027-01-01T07:00:00.000Z', caption: 'Woch
 
 jest.useFakeTimers();
 
-async function addPhoto({ clock, database, photoFiles }: SyncedPhone, storageMode: StorageMode) {
-  const localUri = createPhotoFileName(photo.id);
+async function addPhoto(
+  { clock, database, photoFiles }: SyncedPhone,
+  storageMode: StorageMode,
+  id = photo.id,
+) {
+  const localUri = createPhotoFileName(id);
   await photoFiles.writeFile(localUri, FAKE_JPEG_BYTES);
-  await insertPhoto(database, { ...photo, localUri, storageMode }, clock.now());
+  await insertPhoto(database, { ...photo, id, localUri, storageMode }, clock.now());
 }
 
 async function downloadPhotos({ database, loadPhotoFile }: SyncedPhone) {
@@ -88,6 +92,18 @@ test('downloads a file once for concurrent requests', async () => {
   await Promise.all([downloadPhotos(second), downloadPhotos(second)]);
 
   expect(downloadPhoto).toHaveBeenCalledTimes(1);
+});
+
+test('downloads the most recently requested of the waiting files first', async () => {
+  const { first, second } = await createPhones();
+  for (const id of ['a', 'b', 'c', 'd', 'e']) await addPhoto(first, 'cloud', id);
+  await syncInOrder(first, second);
+  const downloadPhoto = jest.spyOn(second.apis.photoApi, 'downloadPhoto');
+
+  await downloadPhotos(second);
+
+  const lastPhoto = (await listPhotos(second.database)).at(-1);
+  expect(downloadPhoto).toHaveBeenNthCalledWith(4, lastPhoto?.remoteKey);
 });
 
 test('downloads a cloud photo again when its file is missing', async () => {
