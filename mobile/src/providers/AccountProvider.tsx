@@ -1,8 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccountContext, AccountManagerContext } from './account';
+import { AccountContext, AccountManagerContext, useAccountState } from './account';
 import { createAccountManager } from './accountManager';
-import type { Account } from './openAccount';
 import { createQueryClient } from './queryClient';
 import { useServices } from './services';
 
@@ -24,11 +23,13 @@ export function AccountProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Provides `account` and its own query client. */
-export function SignedInProvider({ account, children }: PropsWithChildren<{ account: Account }>): ReactNode {
+/** Provides the account and its own query client. Renders nothing while no account is open. */
+export function SignedInProvider({ children }: PropsWithChildren): ReactNode {
+  const state = useAccountState();
+  if (state.status !== 'signedIn') return null;
   return (
-    <AccountContext value={account}>
-      <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
+    <AccountContext key={state.account.userId} value={state.account}>
+      <QueryClientProvider client={state.account.queryClient}>{children}</QueryClientProvider>
     </AccountContext>
   );
 }

@@ -13,12 +13,19 @@ export function AppProviders({ services, children }: { services: Services; child
       <AccountProvider>
         <PreferencesProvider>
           <LocaleProvider>
-            <GestureHandlerRootView>
-              <KeyboardProvider>{children}</KeyboardProvider>
-            </GestureHandlerRootView>
+            <InputProviders>{children}</InputProviders>
           </LocaleProvider>
         </PreferencesProvider>
       </AccountProvider>
     </ServicesContext>
+  );
+}
+
+/** A component of its own, so that these libraries load while the account is already opening. */
+function InputProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>{children}</KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }

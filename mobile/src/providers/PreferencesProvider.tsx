@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeContext, themes } from '@/design/theme';
 import { useRequiredContext } from '@/design/useRequiredContext';
@@ -22,7 +22,11 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
 
   useEffect(() => {
     // Unreadable preferences must not keep the diary closed.
-    preferenceStore.loadPreferences().then(setPreferences, () => setPreferences(DEFAULT_PREFERENCES));
+    void preferenceStore
+      .loadPreferences()
+      .catch(() => DEFAULT_PREFERENCES)
+      // This mounts the router. As a transition, it yields to the calls that open the account.
+      .then((storedPreferences) => startTransition(() => setPreferences(storedPreferences)));
   }, [preferenceStore]);
 
   useEffect(

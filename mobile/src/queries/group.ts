@@ -28,13 +28,13 @@ export async function invalidateGroupQueries(queryClient: QueryClient): Promise<
   await queryClient.invalidateQueries({ queryKey: GROUP_KEY });
 }
 
-export function useGroupState(): UseQueryResult<GroupState> {
+export function useGroupState({ enabled = true } = {}): UseQueryResult<GroupState> {
   const { groupApi } = useAccount().apis;
-  return useQuery({ queryKey: [...GROUP_KEY, 'state'], queryFn: groupApi.getGroupState });
+  return useQuery({ queryKey: [...GROUP_KEY, 'state'], queryFn: groupApi.getGroupState, enabled });
 }
 
-export function useHasUnreadPosts(): boolean {
-  return (useGroupState().data?.group?.unreadCount ?? 0) > 0;
+export function useHasUnreadPosts(options: { enabled: boolean }): boolean {
+  return (useGroupState(options).data?.group?.unreadCount ?? 0) > 0;
 }
 
 /** `data` holds the posts of all loaded pages, the newest first. */

@@ -10,7 +10,7 @@ export function SignedInLayout(): ReactNode {
   const state = useAccountState();
   if (state.status !== 'signedIn') return null;
   return (
-    <SignedInProvider key={state.account.userId} account={state.account}>
+    <SignedInProvider>
       {state.stage === 'onboarding' && <OnboardingScreen />}
       {state.stage === 'firstPull' && <FirstPullScreen />}
       {state.stage === 'ready' && <DiaryLayout />}

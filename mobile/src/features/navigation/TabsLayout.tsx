@@ -5,16 +5,16 @@ import { TabBar, TABS } from './TabBar';
 import { useIsAfterFrame } from './useIsAfterFrame';
 
 export function TabsLayout(): ReactNode {
-  const hasUnreadPosts = useHasUnreadPosts();
-  // The diary mounts while Home's cards animate on the UI thread, so that its chart is ready for the first tap.
-  const preloadsDiary = useIsAfterFrame();
+  // The group is requested and the diary is mounted while Home's cards animate on the UI thread.
+  const isLaunched = useIsAfterFrame();
+  const hasUnreadPosts = useHasUnreadPosts({ enabled: isLaunched });
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} hasUnreadPosts={hasUnreadPosts} />}
     >
       {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} options={{ lazy: !(name === 'diary' && preloadsDiary) }} />
+        <Tabs.Screen key={name} name={name} options={{ lazy: !(name === 'diary' && isLaunched) }} />
       ))}
     </Tabs>
   );
