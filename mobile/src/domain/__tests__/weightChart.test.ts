@@ -55,7 +55,7 @@ test('the value axis uses the given unit', () => {
 });
 
 test('horizontal distance is proportional to time', () => {
-  const chart = calculateChart([createEntry(0), createEntry(1), createEntry(366)]);
+  const chart = calculateChart([createEntry(0, 90), createEntry(1, 91), createEntry(366, 92)]);
 
   expect(chart.dots.map(({ x }) => x)).toEqual([0, 1, 366]);
 });
