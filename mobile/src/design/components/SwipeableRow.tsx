@@ -63,7 +63,7 @@ export function SwipeableRow({ label, onPress, onDelete, children }: Props): Rea
       <Animated.View style={[styles.track, offsetStyle]}>
         <Touchable
           label={label}
-          disabled={isSwiped}
+          disabled={isSwiped === true}
           onPress={onPress}
           accessibilityActions={[{ name: 'delete', label: t('delete') }]}
           onAccessibilityAction={() => onDelete()}

@@ -24,6 +24,7 @@ export function PeriodPicker({
           role="radio"
           aria-checked={period === value}
           label={t(`chart.periods.${period}`)}
+          accessibilityHint={t(`chart.periodNames.${period}`)}
           onPress={() => onChange(period)}
           style={[styles.period, period === value && styles.selectedPeriod]}
         >
