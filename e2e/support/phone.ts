@@ -8,6 +8,7 @@ import { API_URL } from './environment';
 export type Translate = TFunction<['common', ...(keyof Catalog)[]]>;
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
+export const DRAG_STEP_COUNT = 15;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 export async function createPhone(context: BrowserContext, t: Translate) {
@@ -36,6 +37,10 @@ export async function createPhone(context: BrowserContext, t: Translate) {
       await expect(() => page.goto(path)).toPass({ timeout: 60_000 });
       await expect(page.getByRole('button').first()).toBeVisible();
     },
+    /** Leaves out covered screens and unselected tabs, which stay mounted. */
+    getVisibleText(text: string | RegExp) {
+      return page.getByText(text, { exact: true }).filter({ visible: true });
+    },
     /** A string must equal the button's label. */
     async press(name: string | RegExp) {
       await page.getByRole('button', { name, exact: true }).click();
@@ -56,7 +61,9 @@ export async function createPhone(context: BrowserContext, t: Translate) {
       await locator.hover();
       const box = await locator.evaluate((element) => element.getBoundingClientRect().toJSON() as DOMRect);
       await page.mouse.down();
-      await page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 15 });
+      await page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, {
+        steps: DRAG_STEP_COUNT,
+      });
       await page.waitForTimeout(200);
       await page.mouse.up();
     },
