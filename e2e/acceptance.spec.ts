@@ -26,7 +26,7 @@ test('1: two weights appear in the chart and as a change on Home', async ({ open
   await logWeight(phone, '92.4');
   await logWeight(phone, '90.0', addDays(getToday(), -10));
 
-  await expect(page.getByText('+2.4 kg')).toBeVisible();
+  await expect(phone.getVisibleText('+2.4 kg')).toBeVisible();
   await phone.openTab('Diary');
   await page.getByRole('radio', { name: '4W' }).click();
   await expect(page.getByRole('img', { name: 'Weight chart with 2 entries' })).toBeVisible();
@@ -142,6 +142,7 @@ test('8: a user joins with the invite code and receives no weight', async ({ ope
 
   await expect(phone.page.getByText('Ben', { exact: true })).toBeVisible();
   await expect(phone.page.getByRole('button', { name: 'Anna, Owner' })).toBeVisible();
+  phone.page.removeAllListeners('response');
   const receivedText = (await Promise.all(responseBodies)).join();
   expect(receivedText).toContain('Anna');
   expect(receivedText).not.toMatch(/weightKg/i);
@@ -178,7 +179,7 @@ test('10: deleting the account removes its rows and objects', async ({ openPhone
   await phone.press('Sign in');
   await expect(phone.page.getByText('The e-mail address or the password is incorrect.')).toBeVisible();
   await expect(account.apis.syncApi.pullRecords(null)).rejects.toMatchObject({ code: 'account_deleted' });
-  expect(hasStoredObject(remoteKey)).toBe(false);
+  await expect.poll(() => hasStoredObject(remoteKey)).toBe(false);
 });
 
 test('11: a weight added offline survives a relaunch and syncs later', async ({ openPhone }) => {
@@ -189,7 +190,7 @@ test('11: a weight added offline survives a relaunch and syncs later', async ({ 
 
   await phone.launch();
 
-  await expect(phone.page.getByText('92.4 kg')).toBeVisible();
+  await expect(phone.getVisibleText('92.4 kg')).toBeVisible();
   expect(await pullRecordData(account.apis, 'weight_entry')).toEqual([]);
   await phone.setOnline(true);
   await expect.poll(() => pullRecordData(account.apis, 'weight_entry')).toMatchObject([{ weightKg: 92.4 }]);

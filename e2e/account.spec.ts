@@ -1,9 +1,11 @@
 import { TEST_PASSWORD } from '@etappe/dev/accounts/createAccount';
 import { createEmailAddress, createTestAccount, readCode } from './support/accounts';
+import { waitUntilSynced } from './support/diary';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { addVirtualAuthenticator } from './support/passkeys';
 import type { Phone } from './support/phone';
+import { completeOnboarding } from './support/signUp';
 
 const NEW_PASSWORD = 'a different password';
 
@@ -32,17 +34,8 @@ async function signUpWithPasskey(phone: Phone) {
   await page.getByRole('radio', { name: 'With a passkey' }).click();
   await phone.press('Send code');
   await phone.fill('6-digit code', await readCode(email));
-
-  await page.getByRole('checkbox').first().click();
-  await page.getByRole('checkbox').last().click();
-  await phone.press('Continue');
-  await phone.fill('Your name', 'Anna');
-  await phone.press('Continue');
-  await page.getByRole('textbox').first().fill('Semaglutide');
-  await phone.press('Continue');
-  await page.getByRole('switch').waitFor();
-  await page.getByRole('button').last().click();
-  await expect(page.getByText('Synced')).toBeVisible();
+  await completeOnboarding(phone);
+  await waitUntilSynced(phone);
 }
 
 test('signs up with a passkey, and signs in again without typing an address', async ({ openPhone }) => {

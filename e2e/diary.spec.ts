@@ -5,19 +5,7 @@ import { getToday } from './support/dates';
 import { addQuestion, logCheckIn, logInjection, logWeight, saveForm, waitUntilSynced } from './support/diary';
 import { createReportPdf } from './support/documents';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/phone';
-import { signUp } from './support/signUp';
-
-async function completeOnboarding(phone: Phone) {
-  for (const checkbox of await phone.page.getByRole('checkbox').all()) await checkbox.click();
-  await phone.press('Continue');
-  await phone.fill('Your name', 'Anna');
-  await phone.press('Continue');
-  await phone.fill('Name of the medication', 'Semaglutide');
-  await phone.fill('Usual dose', '0,25 mg');
-  await phone.press('Continue');
-  await phone.press('Start my diary');
-}
+import { completeOnboarding, signUp } from './support/signUp';
 
 /** Yesterday's weight is 90.0 kg, and each earlier day is 0.1 kg heavier. */
 function createAccountWithWeights(entryCount: number) {
@@ -45,8 +33,8 @@ test('entries made offline reach a second phone and its PDF', async ({ openPhone
   await waitUntilSynced(firstPhone);
 
   const secondPhone = await openPhone(account);
-  for (const text of ['92.4 kg', 'Logged today', 'Mood 4 of 5'])
-    await expect(secondPhone.page.getByText(text)).toBeVisible();
+  for (const text of ['92.4 kg', 'Logged today', /^Mood 4 of 5/])
+    await expect(secondPhone.getVisibleText(text)).toBeVisible();
   const pdfText = (await createReportPdf(secondPhone)).join();
   for (const text of ['92.4 kg', 'Semaglutide 0,25 mg', 'Left thigh', 'Can I take the pen on a flight?'])
     expect(pdfText).toContain(text);
@@ -62,7 +50,7 @@ test('150.0 lb is still 150.0 lb on a second phone', async ({ openPhone }) => {
   await logWeight(phone, '150.0');
   await waitUntilSynced(phone);
 
-  await expect((await openPhone(account)).page.getByText('150.0 lb')).toBeVisible();
+  await expect((await openPhone(account)).getVisibleText('150.0 lb')).toBeVisible();
 });
 
 test('dragging the ruler changes the weight', async ({ openPhone }) => {

@@ -15,10 +15,6 @@ function getViewerImages({ page }: Phone) {
   return page.getByRole('img', { name: /^Photo of/ }).locator('img');
 }
 
-function getStatus({ page }: Phone, status: string) {
-  return page.getByText(status, { exact: true }).filter({ visible: true });
-}
-
 function createAccountWithPhotos(...dates: string[]) {
   return createTestAccount(() => ({
     photos: dates.map((date) => createCloudPhoto(date, createCameraJpeg())),
@@ -30,7 +26,7 @@ test('a camera photo is stored upright, with at most 2048 px and without metadat
   const phone = await openPhone(account);
 
   await addPhoto(phone, 'Cloud', createCameraJpeg(4000, 3000));
-  await expect(getStatus(phone, 'Uploaded')).toBeVisible();
+  await expect(phone.getVisibleText('Uploaded')).toBeVisible();
 
   const [record] = await listServerPhotos(account.apis);
   const bytes = Buffer.from(await account.apis.photoApi.downloadPhoto(String(record?.data?.remoteKey)));
@@ -49,7 +45,7 @@ test('an upload survives a relaunch and resumes with the connection', async ({ o
   await phone.press(/Upload pending$/);
   await phone.setOnline(true);
 
-  await expect(getStatus(phone, 'Uploaded')).toBeVisible();
+  await expect(phone.getVisibleText('Uploaded')).toBeVisible();
 });
 
 test('a second phone keeps a downloaded photo for offline use', async ({ openPhone }) => {
@@ -70,7 +66,7 @@ test('a phone that has not downloaded a photo moves it from the cloud to the dev
   const account = await createTestAccount();
   const firstPhone = await openPhone(account);
   await addPhoto(firstPhone, 'Cloud');
-  await expect(getStatus(firstPhone, 'Uploaded')).toBeVisible();
+  await expect(firstPhone.getVisibleText('Uploaded')).toBeVisible();
   const [record] = await listServerPhotos(account.apis);
   const secondPhone = await openPhone(account);
   await secondPhone.setOnline(false);
@@ -84,7 +80,7 @@ test('a phone that has not downloaded a photo moves it from the cloud to the dev
 
   for (const phone of [secondPhone, firstPhone]) {
     await expect(getViewerImages(phone)).toBeVisible();
-    await expect(getStatus(phone, 'Device only')).toBeVisible();
+    await expect(phone.getVisibleText('Device only')).toBeVisible();
   }
   expect(await listServerPhotos(account.apis)).toMatchObject([
     { data: null, deletionReason: 'moved_to_device' },
@@ -114,11 +110,10 @@ test('a pinch in the viewer zooms in', async ({ openPhone }) => {
   await openPhotoGrid(phone);
   await phone.press(/^Photo of/);
   await expect(getViewerImages(phone)).toBeVisible();
-  const session = await phone.page.context().newCDPSession(phone.page);
 
   for (const distance of [30, 45, 60, 80, 100, 125, 150]) {
     const touchPoints = [195 - distance, 195 + distance].map((x, id) => ({ x, y: 350, id }));
-    await session.send('Input.dispatchTouchEvent', {
+    await phone.devToolsSession.send('Input.dispatchTouchEvent', {
       type: distance === 30 ? 'touchStart' : 'touchMove',
       touchPoints,
     });

@@ -15,3 +15,16 @@ export async function signUp(phone: Phone) {
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   return { email };
 }
+
+/** In English. */
+export async function completeOnboarding(phone: Phone) {
+  await phone.page.getByRole('checkbox').nth(0).click();
+  await phone.page.getByRole('checkbox').nth(1).click();
+  await phone.press('Continue');
+  await phone.fill('Your name', 'Anna');
+  await phone.press('Continue');
+  await phone.fill('Name of the medication', 'Semaglutide');
+  await phone.fill('Usual dose', '0,25 mg');
+  await phone.press('Continue');
+  await phone.press('Start my diary');
+}
