@@ -34,6 +34,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // With an empty cache, a worker's first screen test also transpiles the whole app.
   testTimeout: 300_000,
+  // A worker's heap grows by about 70 MB per screen test file, and a large heap takes longer to release.
+  workerIdleMemoryLimit: '1GB',
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...sharedOptions,
