@@ -61,6 +61,7 @@ function checkAndroidConfig({ manifest: { manifest }, gradleProperties }: Native
 function checkIosConfig({ infoPlist, entitlements, podfileProperties }: NativeConfig['ios']): void {
   assert.equal(podfileProperties['expo.sqlite.useSQLCipher'], 'true');
   assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
+  assert.partialDeepStrictEqual(infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
   assert.equal(entitlements['aps-environment'], undefined);
   assert.deepEqual(entitlements['com.apple.developer.associated-domains'], [
     'webcredentials:api.example.org',
