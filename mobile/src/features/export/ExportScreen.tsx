@@ -95,8 +95,22 @@ export function ExportScreen(): ReactNode {
   const goBack = useGoBack();
   const task = useExport();
 
+  // Done appears only after the last part, so that none is overlooked.
+  function renderResultButton({ parts }: ExportResult): ReactNode {
+    const partIndex = parts.findIndex(({ fileName }) => !task.sharedFileNames.includes(fileName));
+    const nextPart = parts[partIndex];
+    if (!nextPart) return <Button label={t('common:done')} onPress={goBack} />;
+    return (
+      <Button
+        label={t('savePart', { partNumber: partIndex + 1, count: parts.length })}
+        icon={Share}
+        onPress={() => task.shareFile(nextPart.fileName)}
+      />
+    );
+  }
+
   function renderFooter(): ReactNode {
-    if (task.result) return <Button label={t('common:done')} onPress={goBack} />;
+    if (task.result) return renderResultButton(task.result);
     if (task.isPending) {
       return (
         <>

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/design/components/ToastProvider';
 import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
@@ -14,6 +14,8 @@ interface ExportTask {
   cancel: () => void;
   shareFile: (fileName: string) => void;
   result: ExportResult | undefined;
+  /** The parts whose share sheet has been opened. */
+  sharedFileNames: string[];
   isPending: boolean;
   isError: boolean;
   progress: number;
@@ -31,6 +33,7 @@ export function useExport(): ExportTask {
   const [progress, reportProgress] = useProgress();
   const runExportOnce = useExclusiveRequest().runRequest;
   const runShareOnce = useExclusiveRequest().runRequest;
+  const [sharedFileNames, setSharedFileNames] = useState<string[]>([]);
   const isCancelledRef = useRef(false);
 
   useEffect(
@@ -42,7 +45,10 @@ export function useExport(): ExportTask {
 
   function shareFile(fileName: string): void {
     runShareOnce(() =>
-      services.documents.shareFile(fileName).catch(() => showToast({ message: t('shareFailed') })),
+      services.documents.shareFile(fileName).then(
+        () => setSharedFileNames((fileNames) => [...fileNames, fileName]),
+        () => showToast({ message: t('shareFailed') }),
+      ),
     );
   }
 
@@ -69,6 +75,7 @@ export function useExport(): ExportTask {
     },
     shareFile,
     result: data,
+    sharedFileNames,
     isPending,
     isError: error !== null && !(error instanceof ExportCancelledError),
     progress,

@@ -21,6 +21,8 @@ export const exportCatalog: Catalog['export'] = {
     message_other:
       'Er besteht aus {{count}} Teilen. Speichere jeden außerhalb von Etappe. Die App löscht ihre Kopie beim nächsten Start.',
   },
+  savePart_one: 'Export speichern',
+  savePart_other: 'Teil {{partNumber}} von {{count}} speichern',
   share: '{{fileName}} teilen oder speichern',
   shareFailed: 'Die Datei ließ sich nicht teilen. Bitte versuch es noch einmal.',
   omissions: {

@@ -18,6 +18,8 @@ export const exportCatalog = {
     message_other:
       'It has {{count}} parts. Save each of them outside Etappe. The app deletes its copy at the next start.',
   },
+  savePart_one: 'Save export',
+  savePart_other: 'Save part {{partNumber}} of {{count}}',
   share: 'Share or save {{fileName}}',
   shareFailed: 'The file could not be shared. Please try again.',
   omissions: {
