@@ -1,6 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { themes } from '@/design/theme';
 import { MIN_TARGET_SIZE } from '@/design/tokens';
 import { scenarios } from './screens';
 import { expect, test } from './support/fixtures';

@@ -74,8 +74,11 @@ function PeriodRow({ period, isLast }: { period: DosePeriod; isLast: boolean }):
         {!isLast && <View style={styles.connector} />}
       </Column>
       <Column fill style={!isLast && styles.spacedContent}>
-        <Row gap="sm" justify="space-between" wrap style={styles.titleRow}>
-          <AppText variant="bodyStrong">{joinLabels([period.medicationName, period.dose], ' ')}</AppText>
+        <Row gap="sm" style={styles.titleRow}>
+          <Row fill wrap align="baseline" style={styles.title}>
+            {period.dose !== '' && <AppText variant="bodyStrong">{period.dose}</AppText>}
+            <AppText variant="caption">{period.medicationName}</AppText>
+          </Row>
           {weightChange && (
             <Badge label={locale.formatWeightChange(weightChange.startKg, weightChange.endKg, weightUnit)} />
           )}
@@ -105,6 +108,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   ongoingMarker: { backgroundColor: colors.injection },
   connector: { flex: 1, width: 2, borderRadius: radii.pill, backgroundColor: colors.injectionTint },
+  title: { columnGap: spacing.sm },
   titleRow: { minHeight: 30 },
   spacedContent: { paddingBottom: spacing.md },
 }));

@@ -89,7 +89,7 @@ function PhotoViewer({ photos, initialId }: { photos: Photo[]; initialId: string
         label={t('photoOf', { date: locale.formatDate(date, 'dayMonthYear') })}
         onIndexChange={selectIndex}
       />
-      <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
+      <ScrollView tabIndex={0} style={styles.details} contentContainerStyle={styles.detailsContent}>
         <PhotoDetails photo={photo} />
       </ScrollView>
       <Row justify="space-between" style={[styles.pagination, { paddingBottom: insets.bottom + spacing.sm }]}>

@@ -71,7 +71,7 @@ export const accountCatalog: Catalog['account'] = {
     title: 'Tagebuch von diesem Gerät entfernen?',
     confirm: 'Entfernen',
     loss: 'Dabei geht verloren, was es nur hier gibt: {{losses}}.',
-    noLoss: 'Es geht nichts verloren: Alle Einträge und Fotos sind auch in deinem Konto.',
+    noLoss: 'Alle Einträge und Fotos wurden mit deinem Konto synchronisiert.',
     unknownLoss:
       'Dieses Tagebuch lässt sich gerade nicht lesen. Ungesendete Änderungen und Fotos, die nur auf diesem Gerät sind, gehen verloren.',
     changeCount_one: '{{count}} ungesendete Änderung',

@@ -7,7 +7,7 @@ export const validationCatalog: Catalog['validation'] = {
   confirmationRequired: 'Bitte bestätige das, um fortzufahren.',
   tooLong: 'Höchstens {{maxLength}} Zeichen sind möglich.',
   invalidCharacter: 'Der Text enthält ein beschädigtes Zeichen. Bitte entferne es.',
-  weightOutOfRange: 'Gib ein Gewicht zwischen {{min}} und {{max}} {{unit}} ein.',
+  weightOutOfRange: 'Gib ein Gewicht zwischen {{min}} und {{max}}\u00A0{{unit}} ein.',
   futureTime: 'Dieser Zeitpunkt liegt in der Zukunft.',
   dateTooEarly: 'Wähle ein Datum ab dem Jahr 2000.',
   invalidEmail: 'Gib eine gültige E-Mail-Adresse ein.',

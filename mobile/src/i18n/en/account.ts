@@ -67,7 +67,7 @@ export const accountCatalog = {
     title: 'Remove the diary from this device?',
     confirm: 'Remove',
     loss: 'You will lose what exists only here: {{losses}}.',
-    noLoss: 'Nothing will be lost: all entries and photos are also in your account.',
+    noLoss: 'All entries and photos have been synced to your account.',
     unknownLoss:
       'This diary cannot be read right now. Any unsent changes and device-only photos will be lost.',
     changeCount_one: '{{count}} unsent change',

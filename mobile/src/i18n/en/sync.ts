@@ -69,7 +69,7 @@ export const syncCatalog = {
     title: 'Loading your diary',
     message: 'This happens once. After that it also works without a connection.',
     progress: '{{receivedCount}} of {{totalCount}} entries',
-    offline: 'No connection. It continues by itself as soon as you are online again.',
+    offline: 'No connection. Loading continues as soon as you are back online.',
     errorTitle: 'Your diary is not here yet',
   },
 };

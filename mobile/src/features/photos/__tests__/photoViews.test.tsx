@@ -1,7 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import Cloud from 'lucide-react-native/icons/cloud';
 import { addDays } from '@/domain/dates';
-import type { Photo } from '@/domain/photos';
 import { createWeightEntry } from '@/testing/diaryRows';
 import { signInFakePhone } from '@/testing/fakeAccount';
 import { addDevicePhoto, createCloudPhoto } from '@/testing/photoRows';

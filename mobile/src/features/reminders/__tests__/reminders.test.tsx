@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import type { Notifications } from '@/services/platform/notifications';
 import { createInjection, createMedication, parseBerlinTime } from '@/testing/diaryRows';
 import { renderApp } from '@/testing/renderApp';
 import { press, pressInDialog, setSwitch } from '@/testing/userActions';
