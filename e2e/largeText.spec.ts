@@ -11,7 +11,7 @@ const CATALOG_WORDS = [...new Set(JSON.stringify(de).match(/\p{L}+/gu))];
 const EXCLUDED_SCENARIOS = ['diary of ten years', 'daily photos'];
 
 function locateTexts(page: Page) {
-  return page.locator('[dir=auto]').filter({ visible: true });
+  return page.locator('[dir=auto]:not([inert] *)').filter({ visible: true });
 }
 
 function listSplitWords(page: Page) {

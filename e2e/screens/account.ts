@@ -6,11 +6,7 @@ import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { addVirtualAuthenticator } from '../support/passkeys';
 import type { Phone } from '../support/phone';
-import type { Scenarios } from '../support/scenario';
-
-async function waitForText({ page }: Phone, text: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
+import { waitForText, type Scenarios } from '../support/scenario';
 
 /** A row's label continues with its subtitle. */
 async function pressRow({ page }: Phone, title: string) {

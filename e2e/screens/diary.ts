@@ -3,7 +3,7 @@ import { createInjection, createMedication, createWeightEntry } from '@/testing/
 import { createDemoAccount, createTestAccount } from '../support/accounts';
 import { getToday } from '../support/dates';
 import { expect } from '../support/fixtures';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 
 export const diaryScenarios: Scenarios = {
   async 'diary of six months'({ openPhone, t, language, capture }) {
@@ -20,13 +20,13 @@ export const diaryScenarios: Scenarios = {
     await capture(phone, 'weight');
     await page.getByTestId('month-list').getByRole('button').first().click();
     await phone.press(t('delete'));
-    await expect(page.getByText(t('weight:deleteTitle'))).toBeVisible();
+    await waitForText(phone, t('weight:deleteTitle'));
     await capture(phone, 'weight-delete');
     await phone.pressInDialog(t('cancel'));
     await phone.press(t('close'));
 
     await phone.openTab(t('diarySections.injections'));
-    await expect(page.getByText(t('injections:dosePeriods.title'))).toBeVisible();
+    await waitForText(phone, t('injections:dosePeriods.title'));
     await capture(phone, 'injections');
     await phone.press(t('injections:dosePeriods.showEarlier'));
     await phone.scrollTo(t('injections:dosePeriods.title'));
@@ -70,13 +70,13 @@ export const diaryScenarios: Scenarios = {
     await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
     await phone.setOnline(false);
     await phone.launch();
-    await expect(page.getByText(t('reminders:permissionMissing'))).toBeVisible();
+    await waitForText(phone, t('reminders:permissionMissing'));
     await capture(phone, 'home-permission-denied');
     await phone.openTab(t('tabs.diary'));
-    await expect(page.getByText(t('weight:chart.notEnoughData'))).toBeVisible();
+    await waitForText(phone, t('weight:chart.notEnoughData'));
     await capture(phone, 'weight-one-entry');
     await phone.launch('/medications');
-    await expect(page.getByText('Tirzepatid')).toBeVisible();
+    await waitForText(phone, 'Tirzepatid');
     await capture(phone, 'medications');
     await phone.press(/^Liraglutid/);
     await expect(page.getByRole('switch')).toBeVisible();

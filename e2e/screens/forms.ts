@@ -1,6 +1,6 @@
 import { createDemoAccount, createTestAccount } from '../support/accounts';
 import { expect } from '../support/fixtures';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 
 export const formsScenarios: Scenarios = {
   async 'entry forms'({ openPhone, t, language, capture }) {
@@ -12,14 +12,14 @@ export const formsScenarios: Scenarios = {
     await phone.fill(t('weight:weight'), '15');
     await phone.press(t('addNote'));
     await phone.press(t('save'));
-    await expect(page.getByText(t('checkFields'))).toBeVisible();
+    await waitForText(phone, t('checkFields'));
     await capture(phone, 'weight-form-invalid');
     await phone.fill(t('weight:weight'), '192');
     await phone.press(t('save'));
     await expect(page.getByRole('dialog')).toBeVisible();
     await capture(phone, 'weight-form-typing-check');
     await phone.pressInDialog(t('weight:typingCheck.confirm'));
-    await expect(page.getByText(t('weight:saved'))).toBeVisible();
+    await waitForText(phone, t('weight:saved'));
     await capture(phone, 'home-toast');
 
     await phone.launch('/injections/new');
@@ -28,12 +28,12 @@ export const formsScenarios: Scenarios = {
     await page.getByRole('radio', { name: t('injections:sites.thigh_right') }).click();
     await capture(phone, 'injection-form-site');
     await phone.press(t('save'));
-    await expect(page.getByText(t('injections:status.loggedToday'))).toBeVisible();
+    await waitForText(phone, t('injections:status.loggedToday'));
     await capture(phone, 'home-injection-logged');
 
     await phone.launch('/injections/new');
     await phone.press(t('save'));
-    await expect(page.getByText(t('injections:duplicate.title'))).toBeVisible();
+    await waitForText(phone, t('injections:duplicate.title'));
     await capture(phone, 'injection-form-duplicate');
 
     await phone.launch('/check-in');
@@ -46,13 +46,12 @@ export const formsScenarios: Scenarios = {
 
   async 'injection without a medication'({ openPhone, t, capture }) {
     const phone = await openPhone(await createTestAccount());
-    const { page } = phone;
     await phone.press(t('newEntry.injection.action'));
-    await expect(page.getByText(t('injections:noMedication.message'))).toBeVisible();
+    await waitForText(phone, t('injections:noMedication.message'));
     await capture(phone, 'injection-form-no-medication');
     await phone.press(t('injections:medications.manage'));
-    await expect(page.getByText(t('injections:medications.add'))).toBeVisible();
-    await expect(page.getByText(t('injections:noMedication.message')).last()).toBeVisible();
+    await waitForText(phone, t('injections:medications.add'));
+    await waitForText(phone, t('injections:noMedication.message'));
     await capture(phone, 'medications-empty');
   },
 };

@@ -4,7 +4,7 @@ import { createGroup, postMessage } from '@etappe/dev/accounts/groups';
 import { apiServices, createDemoAccount, readCode } from '../support/accounts';
 import { API_URL } from '../support/environment';
 import { createNamedAccount, NINE_NAMES, submitInviteCode } from '../support/group';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 
 export const groupScenarios: Scenarios = {
   async 'group: creating one'({ openPhone, capture, t }) {
@@ -12,15 +12,15 @@ export const groupScenarios: Scenarios = {
     const { page } = phone;
     await phone.setOnline(false);
     await phone.openTab(t('tabs.group'));
-    await expect(page.getByText(t('group:offlineHint'))).toBeVisible();
+    await waitForText(phone, t('group:offlineHint'));
     await capture(phone, 'group-offline');
 
     await phone.setOnline(true);
-    await expect(page.getByText(t('group:intro.title'))).toBeVisible();
+    await waitForText(phone, t('group:intro.title'));
     await capture(phone, 'group-intro');
 
     await submitInviteCode(phone, t, 'AAAA-AAAA');
-    await expect(page.getByText(t('group:errors.invalid_invite_code'))).toBeVisible();
+    await waitForText(phone, t('group:errors.invalid_invite_code'));
     await capture(phone, 'group-join');
     await phone.press(t('close'));
     await phone.pressInDialog(t('discard.confirm'));
@@ -31,11 +31,11 @@ export const groupScenarios: Scenarios = {
     await capture(phone, 'group-create');
 
     await phone.press(t('group:create.submit'));
-    await expect(page.getByText(t('group:feed.noMembers.title'))).toBeVisible();
+    await waitForText(phone, t('group:feed.noMembers.title'));
     await capture(phone, 'group-empty');
 
     await phone.press(t('group:invite.open'));
-    await expect(page.getByText(t('group:invite.hint'))).toBeVisible();
+    await waitForText(phone, t('group:invite.hint'));
     await capture(phone, 'group-invite');
   },
 
@@ -47,12 +47,12 @@ export const groupScenarios: Scenarios = {
     const { page } = phone;
 
     await phone.openTab(t('tabs.group'));
-    await expect(page.getByText(reply)).toBeVisible();
+    await waitForText(phone, reply);
     await expect(page.getByRole('tab', { name: t('tabs.group'), exact: true })).toBeVisible();
     await capture(phone, 'group-feed');
 
     await page.getByText(question).click();
-    await expect(page.getByText(t('group:actions.reportPost.label'))).toBeVisible();
+    await waitForText(phone, t('group:actions.reportPost.label'));
     await capture(phone, 'group-post-options');
     await phone.pressInDialog(t('close'));
 
@@ -62,7 +62,7 @@ export const groupScenarios: Scenarios = {
     await capture(phone, 'group-details');
 
     await phone.press(t('back'));
-    await expect(page.getByText(t('group:milestone.offer.message'))).toBeVisible();
+    await waitForText(phone, t('group:milestone.offer.message'));
     await capture(phone, 'group-milestone-offer');
     await phone.press(t('group:milestone.offer.dismiss'));
 
@@ -82,12 +82,12 @@ export const groupScenarios: Scenarios = {
     await phone.press(t('group:details.open'));
 
     await phone.press('Mira');
-    await expect(page.getByText(t('group:actions.remove.label'))).toBeVisible();
+    await waitForText(phone, t('group:actions.remove.label'));
     await capture(phone, 'group-member-options');
     await phone.pressInDialog(t('close'));
 
     await phone.press(t('group:actions.dissolve.label'));
-    await expect(page.getByText(t('group:actions.dissolve.title'))).toBeVisible();
+    await waitForText(phone, t('group:actions.dissolve.title'));
     await capture(phone, 'group-dissolve');
     await phone.pressInDialog(t('cancel'));
 
@@ -97,7 +97,7 @@ export const groupScenarios: Scenarios = {
 
     await page.route(`${API_URL}/group`, (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
     await phone.launch('/group');
-    await expect(page.getByText(t('account:errors.service_unavailable'))).toBeVisible();
+    await waitForText(phone, t('account:errors.service_unavailable'));
     await capture(phone, 'group-error');
 
     // The request stays unanswered.
@@ -118,16 +118,16 @@ export const groupScenarios: Scenarios = {
     const { page } = phone;
 
     await phone.openTab(t('tabs.group'));
-    await expect(page.getByText('WWW').first()).toBeVisible();
+    await waitForText(phone, 'WWW');
     await phone.fill(t('group:composer.label'), DEMO_MESSAGES[language][0].repeat(9));
     await capture(phone, 'group-feed-full');
 
     await phone.press(t('group:details.open'));
-    await expect(page.getByText(t('group:members.owner'))).toBeVisible();
+    await waitForText(phone, t('group:members.owner'));
     await capture(phone, 'group-details-full');
 
     await owner.apis.groupApi.removeMember(account.userId);
-    await expect(page.getByText(t('group:departure.removed'))).toBeVisible();
+    await waitForText(phone, t('group:departure.removed'));
     await capture(phone, 'group-removed');
   },
 };

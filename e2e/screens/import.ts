@@ -1,8 +1,7 @@
-import { expect } from '@playwright/test';
 import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
 import { createDemoAccount, createTestAccount } from '../support/accounts';
 import { createCsvFile, downloadZip, pickFiles } from '../support/documents';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 
 function createHistoryFile(userId: string) {
   const { weightEntries, injectionLogs } = generateDemoDiary({ userId, now: new Date().toISOString() });
@@ -20,7 +19,7 @@ export const importScenarios: Scenarios = {
     const account = await createTestAccount();
     const phone = await openPhone(account);
     async function captureStep(text: string, screenName: string) {
-      await expect(phone.page.getByText(text)).toBeVisible();
+      await waitForText(phone, text);
       await capture(phone, screenName);
     }
 
@@ -50,7 +49,7 @@ export const importScenarios: Scenarios = {
     await phone.launch('/import');
 
     await pickFiles(phone, t('import:restore.title'), zipFile);
-    await expect(phone.page.getByText(t('import:restore.mergeHint'))).toBeVisible();
+    await waitForText(phone, t('import:restore.mergeHint'));
     await capture(phone, 'import-restore');
   },
 };

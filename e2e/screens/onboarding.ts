@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 import { signUp } from '../support/signUp';
 
 export const onboardingScenarios: Scenarios = {
@@ -9,7 +9,7 @@ export const onboardingScenarios: Scenarios = {
     await signUp(phone);
     await capture(phone, 'onboarding-1-consent');
     await phone.press(t('continue'));
-    await expect(page.getByText(t('checkFields'))).toBeVisible();
+    await waitForText(phone, t('checkFields'));
     await capture(phone, 'onboarding-1-consent-missing');
     for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
     await phone.press(t('continue'));
@@ -22,17 +22,17 @@ export const onboardingScenarios: Scenarios = {
     await expect(page.getByRole('switch')).toBeVisible();
     await capture(phone, 'onboarding-4-reminder');
     await phone.press(t('onboarding:finish'));
-    await expect(page.getByText(t('noEntries'))).toBeVisible();
+    await waitForText(phone, t('noEntries'));
     await capture(phone, 'home-empty');
 
     await phone.openTab(t('tabs.diary'));
-    await expect(page.getByText(t('weight:empty.action'))).toBeVisible();
+    await waitForText(phone, t('weight:empty.action'));
     await capture(phone, 'weight-empty');
     await phone.openTab(t('diarySections.injections'));
-    await expect(page.getByText(t('injections:empty.message'))).toBeVisible();
+    await waitForText(phone, t('injections:empty.message'));
     await capture(phone, 'injections-empty');
     await phone.openTab(t('diarySections.checkIns'));
-    await expect(page.getByText(t('checkIns:addForDay'))).toBeVisible();
+    await waitForText(phone, t('checkIns:addForDay'));
     await capture(phone, 'check-ins-empty');
 
     await phone.openTab(t('diarySections.weight'));

@@ -8,7 +8,7 @@ import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { pickImage } from '../support/photos';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 
 const DAILY_PHOTO_COUNT = 45;
 const LONGEST_CAPTION = 'Morgens vor dem Frühstück. '.repeat(8).slice(0, MAX_TEXT_LENGTHS.caption);
@@ -32,7 +32,7 @@ export const photosScenarios: Scenarios = {
     const { page } = phone;
     await phone.openTab(t('tabs.diary'));
     await phone.openTab(t('diarySections.photos'));
-    await expect(page.getByText(t('photos:empty.title'))).toBeVisible();
+    await waitForText(phone, t('photos:empty.title'));
     await capture(phone, 'photos-empty');
 
     await phone.press(t('photos:empty.action'));
@@ -41,7 +41,7 @@ export const photosScenarios: Scenarios = {
     // Every permission that is not listed is denied.
     await page.context().grantPermissions([]);
     await phone.press(t('photos:source.camera'));
-    await expect(page.getByText(t('photos:source.cameraDenied'))).toBeVisible();
+    await waitForText(phone, t('photos:source.cameraDenied'));
     await capture(phone, 'photo-form-denied');
     for (const { bytes } of generateDemoPhotos(createDiary(account.userId), 1))
       await pickImage(phone, t('photos:source.gallery'), bytes);
@@ -51,7 +51,7 @@ export const photosScenarios: Scenarios = {
 
     await page.route(`${API_URL}/photos`, (route) => route.fulfill({ status: 503 }));
     await phone.press(t('save'));
-    await expect(page.getByText(t('photos:uploadErrors.other'))).toBeVisible();
+    await waitForText(phone, t('photos:uploadErrors.other'));
     await waitForImages(phone, 1);
     await capture(phone, 'photos-upload-failed');
   },
@@ -68,7 +68,7 @@ export const photosScenarios: Scenarios = {
     await phone.openTab(t('tabs.diary'));
     await phone.openTab(t('diarySections.photos'));
     await firstTile.click();
-    await expect(page.getByText(t('photos:problems.notDownloaded')).first()).toBeVisible();
+    await waitForText(phone, t('photos:problems.notDownloaded'));
     await capture(phone, 'photo-viewer-offline');
 
     await phone.setOnline(true);
@@ -116,7 +116,7 @@ export const photosScenarios: Scenarios = {
       await expect(oldestTile).toBeVisible({ timeout: 500 });
     }).toPass();
     await oldestTile.click();
-    await expect(page.getByText(LONGEST_CAPTION)).toBeVisible();
+    await waitForText(phone, LONGEST_CAPTION);
     await waitForImages(phone, 1);
     await capture(phone, 'photo-viewer-full');
   },

@@ -3,7 +3,7 @@ import { generateDemoDiary } from '@etappe/dev/demo/demoDiary';
 import { generateDemoPhotos } from '@etappe/dev/demo/demoPhotos';
 import { createDemoAccount, createTestAccount } from '../support/accounts';
 import { downloadZip } from '../support/documents';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 
 export const practiceScenarios: Scenarios = {
   async 'practice with entries'({ openPhone, t, language, capture }) {
@@ -42,17 +42,17 @@ export const practiceScenarios: Scenarios = {
   async 'practice without entries'({ openPhone, t, capture }) {
     const phone = await openPhone(await createTestAccount());
     await phone.openTab(t('tabs.practice'));
-    await expect(phone.page.getByText(t('practice:questions.empty.open.message'))).toBeVisible();
+    await waitForText(phone, t('practice:questions.empty.open.message'));
     await capture(phone, 'practice-empty');
 
     await phone.press(t('practice:question.newTitle'));
     await phone.press(t('save'));
-    await expect(phone.page.getByText(t('validation:required'))).toBeVisible();
+    await waitForText(phone, t('validation:required'));
     await capture(phone, 'practice-question-invalid');
     await phone.press(t('close'));
 
     await phone.press(t('practice:appointments.title'));
-    await expect(phone.page.getByText(t('practice:appointments.emptyTitle'))).toBeVisible();
+    await waitForText(phone, t('practice:appointments.emptyTitle'));
     await capture(phone, 'practice-appointments-empty');
   },
 
@@ -65,7 +65,7 @@ export const practiceScenarios: Scenarios = {
     const { page } = phone;
     await phone.openTab(t('tabs.practice'));
     await phone.press(t('practice:overview.createReport'));
-    await expect(page.getByText(t('report:sectionDetails.photos', { count: 0 }))).toBeVisible();
+    await waitForText(phone, t('report:sectionDetails.photos', { count: 0 }));
     await capture(phone, 'report');
 
     await page.getByRole('radio', { name: t('report:presets.custom') }).click();
@@ -78,12 +78,12 @@ export const practiceScenarios: Scenarios = {
     await capture(phone, 'report-photos');
 
     await page.getByRole('button', { name: t('export:title') }).click();
-    await expect(page.getByText(t('export:introduction.title'))).toBeVisible();
+    await waitForText(phone, t('export:introduction.title'));
     await capture(phone, 'export');
 
     await phone.setOnline(false);
     await downloadZip(phone, t('export:create'));
-    await expect(page.getByText(t('export:ready.title'))).toBeVisible();
+    await waitForText(phone, t('export:ready.title'));
     await capture(phone, 'export-ready-offline');
   },
 };

@@ -1,12 +1,12 @@
 import { createDemoAccount } from '../support/accounts';
 import { expect } from '../support/fixtures';
-import type { Scenarios } from '../support/scenario';
+import { waitForText, type Scenarios } from '../support/scenario';
 
 export const settingsScenarios: Scenarios = {
   async settings({ openPhone, t, language, capture }) {
     const phone = await openPhone(await createDemoAccount({ language, dayCount: 30 }));
     await phone.press(t('home:settings'));
-    await expect(phone.page.getByText(t('settings:profile.summary'))).toBeVisible();
+    await waitForText(phone, t('settings:profile.summary'));
     await capture(phone, 'settings');
     await phone.scrollTo(t('settings:display'));
     await capture(phone, 'settings-data');
@@ -18,7 +18,7 @@ export const settingsScenarios: Scenarios = {
     await expect(phone.page.getByRole('textbox')).toHaveCount(2);
     await capture(phone, 'settings-profile');
     await phone.launch('/weight/unknown');
-    await expect(phone.page.getByText(t('entryMissing.title'))).toBeVisible();
+    await waitForText(phone, t('entryMissing.title'));
     await capture(phone, 'entry-missing');
     await phone.launch('/unknown');
     await capture(phone, 'not-found');

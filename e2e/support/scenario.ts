@@ -1,4 +1,4 @@
-import type { Fixtures } from './fixtures';
+import { expect, type Fixtures } from './fixtures';
 import type { Phone } from './phone';
 
 interface ScenarioContext extends Fixtures {
@@ -8,3 +8,8 @@ interface ScenarioContext extends Fixtures {
 
 /** Each scenario walks through some screens and states, in the project's language. */
 export type Scenarios = Record<string, (context: ScenarioContext) => Promise<void>>;
+
+/** Matches a part of a text. Covered screens and unselected tabs stay mounted, so it ignores them. */
+export async function waitForText({ page }: Phone, text: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}

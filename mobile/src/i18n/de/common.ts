@@ -3,7 +3,6 @@ import type { Catalog } from '../en';
 export const commonCatalog: Catalog['common'] = {
   appName: 'Etappe',
   disclaimer: 'Etappe ist kein Medizinprodukt, stellt keine Diagnosen und ersetzt keinen ärztlichen Rat.',
-  add: 'Hinzufügen',
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',

@@ -2,7 +2,6 @@ export const commonCatalog = {
   appName: 'Etappe',
   disclaimer:
     'Etappe is not a medical device. It makes no diagnoses, gives no medical advice and does not replace a doctor.',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
