@@ -120,6 +120,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
-    boxShadow: `0 6px 14px ${colors.primary}55`,
+    // The ring separates the button from blue content that scrolls behind it.
+    boxShadow: `0 6px 14px ${colors.primary}55, 0 0 0 4px ${colors.surface}`,
   },
 }));
