@@ -84,5 +84,6 @@ test('the next account on the phone sees nothing of the previous one', async () 
   await press('Sign in');
 
   await screen.findByText('No entries yet');
+  await screen.findByText('Synced');
   expect(screen.queryByText(/92\.4/)).not.toBeOnTheScreen();
 });

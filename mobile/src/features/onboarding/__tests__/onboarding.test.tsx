@@ -23,6 +23,12 @@ async function advanceToReminderStep() {
   return result;
 }
 
+async function finishOnboarding() {
+  await press('Start my diary');
+  // The hidden Diary tab mounts last.
+  await screen.findByText('Log first weight', { includeHiddenElements: true });
+}
+
 test('requires the disclaimer and the consent', async () => {
   await renderApp({ isOnboarded: false });
 
@@ -40,6 +46,17 @@ test('points out a missing consent beside Continue', async () => {
   expect(await screen.findByText('Please check the marked fields.')).toBeOnTheScreen();
 });
 
+test('reading the privacy notice keeps a ticked box', async () => {
+  await renderApp({ isOnboarded: false });
+  await press(/^I understand/, 'checkbox');
+
+  await press('Read the privacy notice');
+  await screen.findByText('Who is responsible');
+  await press('Back');
+
+  expect(await screen.findByRole('checkbox', { name: /^I understand/ })).toBeChecked();
+});
+
 test('Back keeps what was typed', async () => {
   await advanceToProfileStep();
   await fill('Your name', 'Anna');
@@ -53,9 +70,8 @@ test('Back keeps what was typed', async () => {
 test('stores the profile with the start weight in kg', async () => {
   const { database } = await advanceToReminderStep();
 
-  await press('Start my diary');
+  await finishOnboarding();
 
-  await screen.findByRole('tab', { name: 'Today' });
   expect(await database.select().from(profiles)).toMatchObject([
     { displayName: 'Anna', weightUnit: 'lb', startWeightKg: 99.79 },
   ]);
@@ -70,9 +86,8 @@ test.each([
     const { services } = await advanceToReminderStep();
 
     await setSwitch('Remind me', reminderEnabled);
-    await press('Start my diary');
+    await finishOnboarding();
 
-    await screen.findByRole('tab', { name: 'Today' });
     expect(services.notifications.state.permission).toBe(expected);
   },
 );
