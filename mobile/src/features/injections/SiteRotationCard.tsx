@@ -8,6 +8,7 @@ import { Divider } from '@/design/components/Divider';
 import { Column, Row } from '@/design/components/Layout';
 import { createStylesHook, useTheme } from '@/design/theme';
 import { radii } from '@/design/tokens';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import type { InjectionSite } from '@/domain/entities';
 import { findLastUsedSite, suggestSite, type SiteUsage } from '@/domain/siteRotation';
 import { BodySilhouette } from './BodySilhouette';
@@ -21,27 +22,30 @@ const MARKER_RADIUS = 19;
 export function SiteRotationCard({ usage }: { usage: SiteUsage }): ReactNode {
   const { t } = useTranslation('injections', { keyPrefix: 'diagram' });
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const lastSite = findLastUsedSite(usage);
   const suggestedSite = suggestSite(usage);
   const lastSiteAge = useSiteAge(usage, lastSite ?? suggestedSite);
   return (
     <Card>
       <Row gap="md">
-        <BodySilhouette scale={SILHOUETTE_SCALE}>
-          {SITE_MARKERS.filter(({ site }) => site === lastSite || site === suggestedSite).map(
-            ({ site, x, y }) => (
-              <Circle
-                key={site}
-                cx={x}
-                cy={y}
-                r={MARKER_RADIUS}
-                fill={site === suggestedSite ? colors.injection : colors.surface}
-                stroke={colors.injection}
-                strokeWidth={5}
-              />
-            ),
-          )}
-        </BodySilhouette>
+        {!isLargeText && (
+          <BodySilhouette scale={SILHOUETTE_SCALE}>
+            {SITE_MARKERS.filter(({ site }) => site === lastSite || site === suggestedSite).map(
+              ({ site, x, y }) => (
+                <Circle
+                  key={site}
+                  cx={x}
+                  cy={y}
+                  r={MARKER_RADIUS}
+                  fill={site === suggestedSite ? colors.injection : colors.surface}
+                  stroke={colors.injection}
+                  strokeWidth={5}
+                />
+              ),
+            )}
+          </BodySilhouette>
+        )}
         <Column fill gap="md">
           {lastSite && <SiteLegend site={lastSite} caption={lastSiteAge.sentence} />}
           {lastSite && <Divider />}

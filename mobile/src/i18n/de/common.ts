@@ -13,7 +13,7 @@ export const commonCatalog: Catalog['common'] = {
   retry: 'Erneut versuchen',
   save: 'Speichern',
   undo: 'Rückgängig',
-  openSystemSettings: 'Systemeinstellungen öffnen',
+  openSystemSettings: 'System\u00ADeinstellungen öffnen',
   increase: 'Erhöhen: {{label}}',
   decrease: 'Verringern: {{label}}',
   loading: 'Wird geladen',

@@ -20,7 +20,7 @@ export const photosCatalog: Catalog['photos'] = {
     preview: 'Das gewählte Foto',
     required: 'Nimm ein Foto auf oder wähle eins aus der Galerie.',
     cameraDenied:
-      'Etappe darf die Kamera nicht verwenden. Erlaube es in den Systemeinstellungen oder wähle ein Foto aus der Galerie.',
+      'Etappe darf die Kamera nicht verwenden. Erlaube es in den System\u00ADeinstellungen oder wähle ein Foto aus der Galerie.',
     failed:
       'Es ließ sich kein Bild öffnen. Prüfe, ob Etappe auf Kamera und Fotos zugreifen darf, und versuch es noch einmal.',
   },

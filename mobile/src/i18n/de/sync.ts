@@ -1,7 +1,7 @@
 import type { Catalog } from '../en';
 
 export const syncCatalog: Catalog['sync'] = {
-  title: 'Synchronisierung',
+  title: 'Synchroni\u00ADsierung',
   syncNow: 'Jetzt synchronisieren',
   showDetails: 'Details ansehen',
   lastSync: 'Zuletzt',
@@ -35,7 +35,7 @@ export const syncCatalog: Catalog['sync'] = {
       message: 'Der Server hat nicht alle Änderungen angenommen. Sie sind noch auf diesem Handy.',
     },
     storageError: {
-      title: 'Synchronisierung pausiert',
+      title: 'Synchroni\u00ADsierung pausiert',
       message:
         'Dieses Handy konnte deine synchronisierten Einträge nicht speichern. Bitte gib Speicherplatz frei.',
     },
