@@ -11,11 +11,14 @@ use tokio::process::Command;
 use crate::object_store::assert_object_store_contract;
 use crate::support::*;
 
-/// A SeaweedFS that has just started accepts connections before it can store an object.
+/// Once it has a volume, SeaweedFS blocks writes until 15 s after its start. The write that creates the first volume
+/// can succeed before that, so only a second write shows that the store is ready.
 async fn wait_for_s3_store() -> S3ObjectStore {
     let store = S3ObjectStore::from_environment().unwrap();
     let key = Uuid::new_v4();
-    wait_for(async || store.put(key, b"probe".to_vec()).await.inspect_err(|error| println!("{error:#}")).ok()).await;
+    let put_probe = async || store.put(key, b"probe".to_vec()).await.inspect_err(|error| println!("{error:#}")).is_ok();
+    wait_until(&put_probe).await;
+    wait_until(&put_probe).await;
     store.delete(key).await.unwrap();
     store
 }
