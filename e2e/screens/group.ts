@@ -115,7 +115,6 @@ export const groupScenarios: Scenarios = {
     for (const member of members)
       await postMessage(member, `${DEMO_MESSAGES[language].join(' ')} ${'W'.repeat(60)}`);
     const phone = await openPhone(account);
-    const { page } = phone;
 
     await phone.openTab(t('tabs.group'));
     await waitForText(phone, 'WWW');
