@@ -7,6 +7,7 @@ import { PressableCard } from '@/design/components/Card';
 import { Chevron } from '@/design/components/Chevron';
 import { Column, Row } from '@/design/components/Layout';
 import { radii } from '@/design/tokens';
+import { useIsCompactLayout } from '@/design/useIsCompactLayout';
 import type { Photo } from '@/domain/photos';
 import { joinLabels } from '@/i18n/joinLabels';
 import { PhotoFrame } from './PhotoFrame';
@@ -22,6 +23,7 @@ export function CompareCard({
 }): ReactNode {
   const { t } = useTranslation('photos');
   const router = useRouter();
+  const isCompact = useIsCompactLayout();
   const { duration, weightChange } = useComparison(firstPhoto, latestPhoto);
   const summary = joinLabels([duration, weightChange]);
   return (
@@ -43,7 +45,7 @@ export function CompareCard({
             {summary}
           </AppText>
         </Column>
-        <Chevron />
+        {!isCompact && <Chevron />}
       </Row>
     </PressableCard>
   );

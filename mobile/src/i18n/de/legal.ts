@@ -59,7 +59,7 @@ export const legalCatalog: Catalog['legal'] = {
       },
       {
         title: 'Deine Rechte',
-        text: 'Du hast das Recht auf Auskunft, Berichtigung, Löschung, Einschränkung, Datenübertragbarkeit und Widerspruch (Art. 15 bis 21 DSGVO). In den Einstellungen kannst du alle deine Daten exportieren. Deine Einwilligung kannst du jederzeit widerrufen, indem du dort dein Konto löschst; die Verarbeitung bis dahin bleibt rechtmäßig. Für alles andere schreib an {{email}}. Du kannst dich außerdem bei einer Datenschutz-Aufsichtsbehörde beschweren.',
+        text: 'Du hast das Recht auf Auskunft, Berichtigung, Löschung, Einschränkung, Daten\u00ADübertragbarkeit und Widerspruch (Art. 15 bis 21 DSGVO). In den Einstellungen kannst du alle deine Daten exportieren. Deine Einwilligung kannst du jederzeit widerrufen, indem du dort dein Konto löschst; die Verarbeitung bis dahin bleibt rechtmäßig. Für alles andere schreib an {{email}}. Du kannst dich außerdem bei einer Datenschutz-Aufsichtsbehörde beschweren.',
       },
     ],
   },
