@@ -50,4 +50,4 @@ export function EntryRow({ timestamp, details, value, valueCaption, onPress, onD
   );
 }
 
-const styles = StyleSheet.create({ values: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ values: { maxWidth: '40%' } });

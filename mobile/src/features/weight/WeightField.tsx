@@ -33,6 +33,11 @@ const EMPTY_RULER_POSITION_KG = 90;
 const DIGIT_WIDTH = 41;
 const SEPARATOR_WIDTH = 20;
 
+function calculateInputWidth(text: string): number {
+  const digitCount = text.replace(/[.,]/, '').length;
+  return clamp(digitCount, 2, 5) * DIGIT_WIDTH + SEPARATOR_WIDTH;
+}
+
 export function WeightField({ control, unit, previousEntry }: Props): ReactNode {
   const { t } = useTranslation('weight');
   const styles = useStyles();
@@ -49,6 +54,7 @@ export function WeightField({ control, unit, previousEntry }: Props): ReactNode 
   const rulerValue = Number.isNaN(typedValue)
     ? toDisplayWeight(previousEntry?.weightKg ?? EMPTY_RULER_POSITION_KG, unit)
     : clamp(typedValue, min, max);
+  const rulerText = locale.formatDecimal(rulerValue);
 
   function describeChange(): string | null {
     const result = v.safeParse(createWeightInputSchema(unit), text);
@@ -76,12 +82,9 @@ export function WeightField({ control, unit, previousEntry }: Props): ReactNode 
           inputMode="decimal"
           keyboardAppearance={colorScheme}
           allowFontScaling={false}
-          placeholder={locale.formatDecimal(rulerValue)}
+          placeholder={rulerText}
           placeholderTextColor={colors.outline}
-          style={[
-            styles.input,
-            { width: clamp(text.replace(/[.,]/, '').length, 2, 5) * DIGIT_WIDTH + SEPARATOR_WIDTH },
-          ]}
+          style={[styles.input, { width: calculateInputWidth(text || rulerText) }]}
         />
         <AppText variant="cardTitle" color="secondaryText" allowFontScaling={false}>
           {unit}
@@ -93,7 +96,7 @@ export function WeightField({ control, unit, previousEntry }: Props): ReactNode 
       </Column>
       <WeightRuler
         value={rulerValue}
-        valueText={`${locale.formatDecimal(rulerValue)} ${unit}`}
+        valueText={`${rulerText} ${unit}`}
         min={min}
         max={max}
         dragPosition={dragPosition}
