@@ -7,7 +7,7 @@ import { ListRow } from '@/design/components/ListRow';
 import { Section } from '@/design/components/Section';
 import { useAccount } from '@/providers/account';
 import { AppLockRow } from '../app-lock/AppLockRow';
-import { SyncRow } from '../sync/SyncStatusViews';
+import { SyncRow } from '../sync/SyncRow';
 
 export function AccountSettings(): ReactNode {
   const { t } = useTranslation('account');

@@ -9,9 +9,9 @@ import { Footnote } from '@/design/components/Footnote';
 import { HeroScreen } from '@/design/components/HeroScreen';
 import { useToast } from '@/design/components/ToastProvider';
 import { CODE_LENGTH } from '@/domain/credentials';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
 import { CodeInput } from './CodeInput';
 import { RequestErrorBanner } from './RequestErrorBanner';
-import { useExclusiveRequest } from './useExclusiveRequest';
 import type { PendingVerification } from './useVerification';
 
 /** Submits the code as soon as it is complete. */

@@ -9,10 +9,10 @@ import { Footnote } from '@/design/components/Footnote';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { TextField } from '@/design/components/TextField';
 import { useDeleteAccount } from '@/queries/auth';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
 import { useGoBack } from '../navigation/useGoBack';
 import { ExportFirstRow } from './ExportFirstRow';
 import { ScreenIntro } from './ScreenIntro';
-import { useExclusiveRequest } from './useExclusiveRequest';
 
 /** The same in every language. */
 const CONFIRMATION_WORD = 'DELETE';

@@ -8,10 +8,10 @@ import { Card } from '@/design/components/Card';
 import { Footnote } from '@/design/components/Footnote';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { useConfirmPasswordReset, useStartPasswordReset } from '@/queries/auth';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
 import { AuthFormScreen } from './AuthFormScreen';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
-import { useExclusiveRequest } from './useExclusiveRequest';
 import { useVerification } from './useVerification';
 
 const resetSchema = v.object({ email: emailSchema, newPassword: newPasswordSchema });

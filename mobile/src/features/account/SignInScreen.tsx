@@ -10,10 +10,10 @@ import { Card } from '@/design/components/Card';
 import { currentPasswordSchema, emailSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useSignIn, useSignInWithPasskey } from '@/queries/auth';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
 import { AuthFormScreen } from './AuthFormScreen';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
-import { useExclusiveRequest } from './useExclusiveRequest';
 
 const signInSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
 

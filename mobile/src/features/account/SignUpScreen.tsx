@@ -9,12 +9,12 @@ import { ListRow } from '@/design/components/ListRow';
 import { emailSchema, newPasswordSchema } from '@/domain/credentials';
 import { useServices } from '@/providers/services';
 import { useConfirmSignUp, useStartSignUp } from '@/queries/auth';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
 import { LegalLinks } from '../legal/LegalLinks';
 import { AuthFormScreen } from './AuthFormScreen';
 import { EmailField } from './EmailField';
 import { MethodField } from './MethodField';
 import { PasswordField } from './PasswordField';
-import { useExclusiveRequest } from './useExclusiveRequest';
 import { useVerification } from './useVerification';
 
 const signUpSchema = v.pipe(

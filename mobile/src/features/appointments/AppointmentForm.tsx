@@ -13,15 +13,15 @@ import { entryTimeSchema } from '@/domain/fieldSchemas';
 import { createNullableTextInputSchema } from '@/domain/formSchemas';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import { combineDateAndTime } from '@/domain/timeZones';
-import { FormLoader } from '@/features/forms/FormLoader';
-import { FormNoteField } from '@/features/forms/FormNoteField';
-import { FormScreen } from '@/features/forms/FormScreen';
-import { FormTextField } from '@/features/forms/FormTextField';
-import { FormTimestampField } from '@/features/forms/FormTimestampField';
-import { useEntryActions } from '@/features/forms/useEntryActions';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useServices } from '@/providers/services';
 import { useAppointment, useAppointments } from '@/queries/appointments';
+import { FormLoader } from '../forms/FormLoader';
+import { FormNoteField } from '../forms/FormNoteField';
+import { FormScreen } from '../forms/FormScreen';
+import { FormTextField } from '../forms/FormTextField';
+import { FormTimestampField } from '../forms/FormTimestampField';
+import { useEntryActions } from '../forms/useEntryActions';
 
 const formSchema = v.object({
   scheduledAt: entryTimeSchema,

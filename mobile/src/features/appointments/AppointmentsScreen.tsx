@@ -12,9 +12,9 @@ import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { Section } from '@/design/components/Section';
 import type { Appointment } from '@/domain/entities';
 import { getDayStart } from '@/domain/timeZones';
-import { useGoBack } from '@/features/navigation/useGoBack';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useAppointments } from '@/queries/appointments';
+import { useGoBack } from '../navigation/useGoBack';
 import { AppointmentRow } from './AppointmentRow';
 
 function AppointmentSection({ title, entries }: { title: string; entries: Appointment[] }): ReactNode {

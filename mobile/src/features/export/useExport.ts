@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/design/components/ToastProvider';
-import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
 import { useAccount } from '@/providers/account';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useServices } from '@/providers/services';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
 import { createExport, type ExportResult } from './createExport';
 import { useProgress } from './useProgress';
 

@@ -13,7 +13,7 @@ import { createStylesHook } from '@/design/theme';
 import { spacing, tabContentStyle } from '@/design/tokens';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useProfile } from '@/queries/profile';
-import { SyncStatusButton } from '../sync/SyncStatusViews';
+import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { HomeCards } from './HomeCards';
 
 const BACKDROP_HEIGHT = 280;

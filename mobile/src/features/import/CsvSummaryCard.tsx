@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Card } from '@/design/components/Card';
 import { Divider } from '@/design/components/Divider';
+import { FigureRow } from '@/design/components/FigureRow';
 import { Column, Row } from '@/design/components/Layout';
 import { ListRow } from '@/design/components/ListRow';
 import { spacing } from '@/design/tokens';
@@ -13,10 +14,9 @@ import { useCardContentWidth } from '@/design/useCardContentWidth';
 import type { CsvContent } from '@/domain/import/csvTypes';
 import type { ImportPlan } from '@/domain/import/importPlan';
 import { toLocalDate } from '@/domain/timeZones';
-import { WeightSparkline } from '@/features/home/WeightSparkline';
-import { FigureRow } from '@/features/practice/FigureRow';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useProfile } from '@/queries/profile';
+import { WeightSparkline } from '../home/WeightSparkline';
 
 interface Props {
   fileName: string;

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProgress } from '@/features/export/useProgress';
 import type { PickedFile } from '@/services/documents/documents';
+import { useProgress } from '../export/useProgress';
 import { RestoreError } from './exportArchive';
 import { FileErrorStep, ReadingStep } from './ImportSteps';
 import { inspectExport } from './inspectExport';

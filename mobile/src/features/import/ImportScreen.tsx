@@ -9,11 +9,11 @@ import { ListCard } from '@/design/components/ListCard';
 import { ListRow } from '@/design/components/ListRow';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useToast } from '@/design/components/ToastProvider';
-import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
-import { Introduction } from '@/features/export/Introduction';
-import { useGoBack } from '@/features/navigation/useGoBack';
 import { useServices } from '@/providers/services';
 import type { PickedFile } from '@/services/documents/documents';
+import { Introduction } from '../export/Introduction';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
+import { useGoBack } from '../navigation/useGoBack';
 import { CsvImport } from './CsvImport';
 import { ExportRestore } from './ExportRestore';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/design/components/EmptyState';
 import { ProgressBar } from '@/design/components/ProgressBar';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { useAnnouncement } from '@/design/useAnnouncement';
-import { useGoBack } from '@/features/navigation/useGoBack';
+import { useGoBack } from '../navigation/useGoBack';
 
 export interface StepProps {
   title: string;

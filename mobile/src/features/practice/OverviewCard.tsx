@@ -7,6 +7,7 @@ import { AppText } from '@/design/components/AppText';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
 import { Divider } from '@/design/components/Divider';
+import { FigureRow } from '@/design/components/FigureRow';
 import { Column } from '@/design/components/Layout';
 import { ListRow } from '@/design/components/ListRow';
 import { formatRecentDate } from '@/i18n/relativeDates';
@@ -14,7 +15,6 @@ import { useLocale } from '@/providers/LocaleProvider';
 import { useProfile } from '@/queries/profile';
 import type { PracticeOverview } from '@/queries/report';
 import { AppointmentRow } from '../appointments/AppointmentRow';
-import { FigureRow } from './FigureRow';
 
 export function OverviewCard({ overview }: { overview: PracticeOverview }): ReactNode {
   const { t } = useTranslation('practice');

@@ -6,8 +6,8 @@ import { IconButton } from '@/design/components/IconButton';
 import { QueryState } from '@/design/components/QueryState';
 import { ScrollScreen } from '@/design/components/ScrollScreen';
 import { StaggeredColumn } from '@/design/components/StaggeredColumn';
-import { QuestionList } from '@/features/questions/QuestionList';
 import { usePracticeOverview } from '@/queries/report';
+import { QuestionList } from '../questions/QuestionList';
 import { OverviewCard } from './OverviewCard';
 
 export function PracticeScreen(): ReactNode {

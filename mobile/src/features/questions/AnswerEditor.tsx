@@ -10,9 +10,9 @@ import { spacing } from '@/design/tokens';
 import type { Question } from '@/domain/entities';
 import { createNullableTextInputSchema } from '@/domain/formSchemas';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
-import { useValidationMessage } from '@/features/forms/useValidationMessage';
-import { useWriteErrorToast } from '@/features/forms/useWriteErrorToast';
 import { useUpdateQuestion } from '@/queries/questions';
+import { useValidationMessage } from '../forms/useValidationMessage';
+import { useWriteErrorToast } from '../forms/useWriteErrorToast';
 
 const answerSchema = createNullableTextInputSchema(MAX_TEXT_LENGTHS.answer);
 const AUTOSAVE_DELAY_MS = 600;

@@ -10,12 +10,12 @@ import { SegmentedControl } from '@/design/components/SegmentedControl';
 import { questionSchema, type Question } from '@/domain/entities';
 import { createNullableTextInputSchema, createRequiredTextInputSchema } from '@/domain/formSchemas';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
-import { FormLoader } from '@/features/forms/FormLoader';
-import { FormScreen, type ActionResult } from '@/features/forms/FormScreen';
-import { FormTextField } from '@/features/forms/FormTextField';
-import { useEntryActions } from '@/features/forms/useEntryActions';
 import { useServices } from '@/providers/services';
 import { useQuestion } from '@/queries/questions';
+import { FormLoader } from '../forms/FormLoader';
+import { FormScreen, type ActionResult } from '../forms/FormScreen';
+import { FormTextField } from '../forms/FormTextField';
+import { useEntryActions } from '../forms/useEntryActions';
 
 const formSchema = v.object({
   text: createRequiredTextInputSchema(MAX_TEXT_LENGTHS.question),

@@ -16,9 +16,9 @@ import { QueryState } from '@/design/components/QueryState';
 import { SegmentedControl } from '@/design/components/SegmentedControl';
 import { spacing } from '@/design/tokens';
 import { questionSchema, type Question } from '@/domain/entities';
-import { useWriteErrorToast } from '@/features/forms/useWriteErrorToast';
 import { useServices } from '@/providers/services';
 import { useQuestionCount, useQuestions, useUpdateQuestion } from '@/queries/questions';
+import { useWriteErrorToast } from '../forms/useWriteErrorToast';
 import { QuestionRow } from './QuestionRow';
 
 const PAGE_SIZE = 30;

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/design/components/AppText';
+import { CheckCircle } from '@/design/components/CheckCircle';
 import { Column, Row } from '@/design/components/Layout';
 import { Touchable } from '@/design/components/Touchable';
 import { MIN_TARGET_SIZE, spacing } from '@/design/tokens';
 import type { Question } from '@/domain/entities';
 import { AnswerEditor } from './AnswerEditor';
-import { CheckCircle } from './CheckCircle';
 
 interface Props {
   question: Question;

@@ -5,15 +5,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/design/components/AppText';
 import { Banner } from '@/design/components/Banner';
 import { Card } from '@/design/components/Card';
+import { CheckCircle } from '@/design/components/CheckCircle';
 import { Footnote } from '@/design/components/Footnote';
 import { Touchable } from '@/design/components/Touchable';
 import { MAX_GRID_FONT_SCALE, spacing } from '@/design/tokens';
 import type { Photo } from '@/domain/photos';
 import { MAX_REPORT_PHOTO_COUNT } from '@/domain/report';
-import { PhotoFrame } from '@/features/photos/PhotoFrame';
-import { PhotoImage } from '@/features/photos/PhotoImage';
-import { CheckCircle } from '@/features/questions/CheckCircle';
 import { useLocale } from '@/providers/LocaleProvider';
+import { PhotoFrame } from '../photos/PhotoFrame';
+import { PhotoImage } from '../photos/PhotoImage';
 import { formatEntryDate } from './pdf/reportLocale';
 
 interface Props {

@@ -11,8 +11,8 @@ import { ListRow } from '@/design/components/ListRow';
 import { spacing } from '@/design/tokens';
 import { countDaysBetween, type DateRange, type LocalDate } from '@/domain/dates';
 import { RANGE_PRESETS, type RangePreset } from '@/domain/report';
-import { DateButton } from '@/features/forms/PickerButtons';
 import { useLocale } from '@/providers/LocaleProvider';
+import { DateButton } from '../forms/PickerButtons';
 
 /** A preset, or the dates of a custom range. */
 export type RangeChoice = RangePreset | DateRange;

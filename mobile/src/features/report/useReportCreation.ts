@@ -6,12 +6,12 @@ import { useConfirm } from '@/design/components/ConfirmProvider';
 import type { DateRange } from '@/domain/dates';
 import type { Photo } from '@/domain/photos';
 import { createReport, type ReportPhoto, type ReportSection } from '@/domain/report';
-import { useExclusiveRequest } from '@/features/account/useExclusiveRequest';
-import { createPhotoFileResolver } from '@/features/export/photoFileResolver';
-import { useProgress } from '@/features/export/useProgress';
 import { useAccount } from '@/providers/account';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useServices } from '@/providers/services';
+import { createPhotoFileResolver } from '../export/photoFileResolver';
+import { useProgress } from '../export/useProgress';
+import { useExclusiveRequest } from '../forms/useExclusiveRequest';
 import { renderReport } from './pdf/renderReport';
 import { formatEntryDate, REPORT_NAMESPACES } from './pdf/reportLocale';
 

@@ -1,1 +1,1 @@
-export { JoinGroupScreen as default } from '@/features/group/GroupFormScreens';
+export { JoinGroupScreen as default } from '@/features/group/JoinGroupScreen';

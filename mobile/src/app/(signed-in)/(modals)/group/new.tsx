@@ -1,1 +1,1 @@
-export { CreateGroupScreen as default } from '@/features/group/GroupFormScreens';
+export { CreateGroupScreen as default } from '@/features/group/CreateGroupScreen';

@@ -1,1 +1,1 @@
-export { RenameGroupScreen as default } from '@/features/group/GroupFormScreens';
+export { RenameGroupScreen as default } from '@/features/group/RenameGroupScreen';

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, useTheme } from '@/design/theme';
-import { radii } from '@/design/tokens';
+import { createStylesHook, useTheme } from '../theme';
+import { radii } from '../tokens';
 
 export function CheckCircle({ checked }: { checked: boolean }): ReactNode {
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/design/components/AppText';
-import { Column, Row } from '@/design/components/Layout';
+import { AppText } from './AppText';
+import { Column, Row } from './Layout';
 
 /** Figures side by side, each above its label. They wrap when large text does not fit. */
 export function FigureRow({ figures }: { figures: { label: string; value: string | number }[] }): ReactNode {
