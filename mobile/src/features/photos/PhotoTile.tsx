@@ -9,7 +9,6 @@ import { MAX_GRID_FONT_SCALE, radii, spacing } from '@/design/tokens';
 import { getPhotoStatus, type Photo } from '@/domain/photos';
 import { toLocalDate } from '@/domain/timeZones';
 import { joinLabels } from '@/i18n/joinLabels';
-import { formatRecentDate } from '@/i18n/relativeDates';
 import { useLocale } from '@/providers/LocaleProvider';
 import { PhotoFrame } from './PhotoFrame';
 import { PhotoImage } from './PhotoImage';
@@ -42,7 +41,7 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
         align="center"
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       >
-        {formatRecentDate(date, 'shortDayMonth', locale)}
+        {locale.formatDate(date, 'shortDayMonth')}
       </AppText>
     </Touchable>
   );
