@@ -33,6 +33,13 @@ export function EmptyState({ title, message, icon, accent, illustration, childre
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
   actions: { minWidth: 200, paddingTop: spacing.xs, maxWidth: '100%' },
 });
