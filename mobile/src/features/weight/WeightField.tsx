@@ -77,6 +77,8 @@ export function WeightField({ control, unit, previousEntry }: Props): ReactNode 
             dragPosition.set(null);
             onChange(nextText);
           }}
+          // A ruler that is still coasting would overwrite what the user types.
+          onFocus={() => dragPosition.set(null)}
           autoFocus={text === ''}
           selectTextOnFocus
           inputMode="decimal"
