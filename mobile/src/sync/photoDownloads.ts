@@ -4,6 +4,7 @@ import { getPhotoFileName, type Photo } from '@/domain/photos';
 import type { SyncContext } from './syncContext';
 
 const MAX_CONCURRENT_DOWNLOADS = 3;
+const PRIORITY_WINDOW_MS = 1000;
 
 /**
  * Returns the name of the photo's file on this phone, and downloads it first if necessary. Returns null if
@@ -11,16 +12,22 @@ const MAX_CONCURRENT_DOWNLOADS = 3;
  */
 export type LoadPhotoFile = (photo: Photo) => Promise<string | null>;
 
-export function createPhotoFileLoader({ apis, database, onChange, photoFiles }: SyncContext): LoadPhotoFile {
+export function createPhotoFileLoader({
+  apis,
+  clock,
+  database,
+  onChange,
+  photoFiles,
+}: SyncContext): LoadPhotoFile {
   const semaphore = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
   const runningDownloads = new Map<string, Promise<void>>();
-  let requestCount = 0;
 
   function downloadFile(remoteKey: string, fileName: string): Promise<void> {
     const transferFile = async (): Promise<void> =>
       photoFiles.writeFile(fileName, await apis.photoApi.downloadPhoto(remoteKey));
-    // The latest request goes first: after a fast scroll, the earlier ones are no longer on screen.
-    const priority = requestCount++;
+    // Recent requests go first: after a fast scroll, the earlier ones are no longer on screen. Those of one
+    // window keep their order, so a grid fills from its top.
+    const priority = Math.floor(Date.parse(clock.now()) / PRIORITY_WINDOW_MS);
     const download =
       runningDownloads.get(fileName) ??
       semaphore.runExclusive(transferFile, 1, priority).finally(() => runningDownloads.delete(fileName));

@@ -2,7 +2,7 @@ import { ApiError } from '@/api/apiError';
 import { listRejectedChanges } from '@/db/repositories/pendingChanges';
 import { deletePhoto, insertPhoto, listPhotos, updatePhoto } from '@/db/repositories/photos';
 import type { StorageMode } from '@/domain/photos';
-import { createPhotoFileName, getPhotoStatus } from '@/domain/photos';
+import { createPhotoFileName, getOriginalPhotoId, getPhotoStatus } from '@/domain/photos';
 import { getOpenAccount, startSignedInManager } from '@/testing/fakeAccount';
 import { FAKE_JPEG_BYTES } from '@etappe/dev/fakes/photoServices';
 import { addPhone, createPhones, syncInOrder, type SyncedPhone } from './syncedPhones';
@@ -94,17 +94,30 @@ test('downloads a file once for concurrent requests', async () => {
   expect(downloadPhoto).toHaveBeenCalledTimes(1);
 });
 
-test('downloads the most recently requested of the waiting files first', async () => {
-  const { first, second } = await createPhones();
-  for (const id of ['a', 'b', 'c', 'd', 'e']) await addPhoto(first, 'cloud', id);
-  await syncInOrder(first, second);
-  const downloadPhoto = jest.spyOn(second.apis.photoApi, 'downloadPhoto');
+test.each([
+  { intervalMs: 0, expectedIds: ['e', 'd', 'c', 'b', 'a'] },
+  { intervalMs: 1000, expectedIds: ['e', 'd', 'c', 'a', 'b'] },
+])(
+  'downloads files requested $intervalMs ms apart in the order $expectedIds',
+  async ({ intervalMs, expectedIds }) => {
+    const { first, second } = await createPhones();
+    for (const id of expectedIds) await addPhoto(first, 'cloud', id);
+    await syncInOrder(first, second);
+    jest
+      .spyOn(second.apis.photoApi, 'downloadPhoto')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve(FAKE_JPEG_BYTES), 100)));
+    const writeFile = jest.spyOn(second.photoFiles, 'writeFile');
 
-  await downloadPhotos(second);
+    for (const cloudPhoto of await listPhotos(second.database)) {
+      void second.loadPhotoFile(cloudPhoto);
+      await jest.advanceTimersByTimeAsync(0);
+      second.clock.advanceTime(intervalMs);
+    }
+    await jest.advanceTimersByTimeAsync(1000);
 
-  const lastPhoto = (await listPhotos(second.database)).at(-1);
-  expect(downloadPhoto).toHaveBeenNthCalledWith(4, lastPhoto?.remoteKey);
-});
+    expect(writeFile.mock.calls.map(([fileName]) => getOriginalPhotoId(fileName))).toEqual(expectedIds);
+  },
+);
 
 test('downloads a cloud photo again when its file is missing', async () => {
   const { first } = await createPhonesWithCloudPhoto();
